@@ -1,0 +1,12 @@
+import { Router } from 'express';
+
+export function createHealthRouter({ database }) {
+  const router = Router();
+
+  router.get('/health', async (request, response) => {
+    await database.checkConnection();
+    response.json({ status: 'ok' });
+  });
+
+  return router;
+}
