@@ -27,13 +27,22 @@ export function createAccounts({ sendRequest, sync, repositories, photoFiles, on
 
   async function createOwnerConflict(session, previousEmail) {
     const { pendingChanges, rejectedChanges } = await syncRepository.countChanges();
+    let hasChosen = false;
+
+    function applyChoice(action) {
+      hasChosen = true;
+      return action(session);
+    }
+
     return {
       previousEmail,
       email: session.user.email,
       unsyncedCount: pendingChanges + rejectedChanges,
-      addRecords: () => addRecords(session),
-      removeRecords: () => removeRecords(session),
-      cancelSignIn: () => revokeToken(session.token)
+      addRecords: () => applyChoice(addRecords),
+      removeRecords: () => applyChoice(removeRecords),
+      cancelSignIn() {
+        if (!hasChosen) revokeToken(session.token);
+      }
     };
   }
 

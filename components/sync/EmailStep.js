@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../../constants/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import Button from '../common/Button';
+import Notice from '../common/Notice';
+import Screen from '../common/Screen';
+import TextField from '../common/TextField';
+import StepIntro from './StepIntro';
+
+/** `form` comes from useSignIn. */
+export default function EmailStep({ form }) {
+  const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
+  return (
+    <Screen
+      title={t('sync.signIn.title')}
+      headerRight={
+        <Button
+          isCompact
+          variant="plain"
+          title={t('guide.privacy.title')}
+          onPress={() => openScreen(ROUTES.privacy)}
+        />
+      }
+      footer={
+        <Button
+          title={t('sync.signIn.sendCode')}
+          isBusy={form.runningAction !== null}
+          onPress={form.submitEmail}
+        />
+      }
+    >
+      <StepIntro title={t('sync.signIn.emailTitle')} message={t('sync.signIn.emailMessage')} />
+      <TextField
+        autoFocus
+        label={t('sync.signIn.emailLabel')}
+        placeholder={t('sync.signIn.emailPlaceholder')}
+        value={form.emailText}
+        error={form.fieldError}
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        enterKeyHint="send"
+        inputMode="email"
+        submitBehavior="submit"
+        onChangeText={form.changeEmail}
+        onSubmitEditing={form.submitEmail}
+      />
+      {form.formError && <Notice tone="error" message={form.formError} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getFailureKind } from '../network/ApiError';
+
+/** Runs one account action at a time. `failure` is null, or `{ kind, message }` for the last one. */
+export function useAccountAction() {
+  const { t } = useTranslation();
+  const isRunningRef = useRef(false);
+  const [runningAction, setRunningAction] = useState(null);
+  const [failure, setFailure] = useState(null);
+
+  function describeFailure(error) {
+    const kind = getFailureKind(error);
+    const count = Math.ceil(error.retryAfterSeconds / 60) || 1;
+    return { kind, message: t([`sync.failures.${kind}`, 'sync.failures.server'], { count }) };
+  }
+
+  /** `runningAction` is `name` while `action` runs. Resolves to the failure, if there is one. */
+  async function runAction(name, action) {
+    if (isRunningRef.current) return null;
+    isRunningRef.current = true;
+    setRunningAction(name);
+    setFailure(null);
+    const nextFailure = await action().then(() => null, describeFailure);
+    isRunningRef.current = false;
+    setRunningAction(null);
+    setFailure(nextFailure);
+    return nextFailure;
+  }
+
+  return { runningAction, failure, runAction, clearFailure: () => setFailure(null) };
+}
