@@ -88,11 +88,16 @@ const SLOT_FACTORIES = {
   tetradic: createTetradicSlots
 };
 
+/** Black, white and gray have no hue to offset. */
+export function isNeutralBase(base) {
+  return base.c < MAX_NEUTRAL_CHROMA;
+}
+
 /** Returns the five slots of `harmony` around the OKLCH color `base`, in display order. */
 export function createHarmonySlots(base, harmony) {
   const createSteps = (lightnessSteps) => lightnessSteps.map((l) => createSlot(base, 0, l, base.c));
   if (harmony === 'mono') return createSteps(MONO_LIGHTNESS_STEPS);
-  if (base.c < MAX_NEUTRAL_CHROMA) return createSteps(NEUTRAL_LIGHTNESS_STEPS);
+  if (isNeutralBase(base)) return createSteps(NEUTRAL_LIGHTNESS_STEPS);
   const partnerOffsets = HUE_OFFSETS[harmony].filter((hueOffset) => hueOffset !== 0);
   return SLOT_FACTORIES[harmony](base, partnerOffsets);
 }

@@ -2,6 +2,7 @@
 // coordinates that the user set, because a hex has no hue at white, black or gray.
 import tinycolor from 'tinycolor2';
 import { convertHexToOklch, convertOklchToHex } from '../color/oklch';
+import { clamp } from '../math';
 
 const GRADIENT_STOP_COUNT = 19;
 // Below this chroma, the hue that a hex converts to is floating-point noise.
@@ -75,6 +76,11 @@ export function getCoordinates(selection, model) {
 export function setChannels(selection, model, patch) {
   const coordinates = { ...getCoordinates(selection, model), ...patch };
   return { hex: COLOR_MODELS[model].convertToHex(coordinates), model, coordinates };
+}
+
+/** Returns `value` one step up (`direction` 1) or down (-1), within the range of `channel`. */
+export function stepChannel(channel, value, direction) {
+  return clamp(value + direction * channel.step, 0, channel.maximum);
 }
 
 /** Returns evenly spaced colors over the range of `channel`, with the other channels fixed. */

@@ -7,6 +7,16 @@ export function createGeneration(baseColor, harmony) {
   return { baseColor, harmony, rows: rows.map((row) => ({ ...row, isLocked: false })) };
 }
 
+export function setBaseColor(generation, baseColor) {
+  if (baseColor === generation.baseColor) return generation;
+  return createGeneration(baseColor, generation.harmony);
+}
+
+export function setHarmony(generation, harmony) {
+  if (harmony === generation.harmony) return generation;
+  return createGeneration(generation.baseColor, harmony);
+}
+
 export function canRegenerate(generation) {
   return generation.rows.some((row) => !row.isBase && !row.isLocked);
 }

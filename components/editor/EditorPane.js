@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SPACING } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useBarInsets } from '../../hooks/useBarInsets';
+import { useDraftGuard } from '../../hooks/useDraftGuard';
+import { usePalette } from '../../hooks/usePalette';
+import { usePaletteStore } from '../../hooks/useStores';
+import { useUntitledName } from '../../hooks/useUntitledName';
+import { usePane } from '../../hooks/useWindowLayout';
+import { applyDraft, isDraftChanged } from '../../libs/editor/draft';
+import { truncateName } from '../../libs/palette/names';
+import CanvasStatusBar from '../canvas/CanvasStatusBar';
+import ConfirmSheet from '../common/ConfirmSheet';
+import FloatingBar from '../common/FloatingBar';
+import SavePaletteSheet from '../create/SavePaletteSheet';
+import EditorTools from './EditorTools';
+import EditorTopBar from './EditorTopBar';
+import PaletteEditor from './PaletteEditor';
+import RenameSheet from './RenameSheet';
+
+/** Edits `palette` edge to edge, with its rows where the canvas draws its stripes. */
+export default function EditorPane({ palette, editor }) {
+  const { t } = useTranslation();
+  const { goBack } = useAppNavigation();
+  const { height } = usePane();
+  const { contentInsets } = useBarInsets();
+  const storedPalette = usePalette(palette.id);
+  const savePalette = usePaletteStore((state) => state.savePalette);
+  const untitledName = useUntitledName();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const { draft } = editor;
+  const isChanged = !storedPalette || isDraftChanged(draft, storedPalette);
+  useDraftGuard(isChanged);
+  useBackHandler(useIsFocused(), () => (isChanged ? setOpenSheet('discard') : goBack()));
+
+  const name = draft.name ?? untitledName;
+  const isCurated = palette.kind === 'curated';
+  const hasCuratedName = isCurated && name === palette.name;
+  const rowPadding = {
+    left: contentInsets.left + SPACING.xl,
+    right: contentInsets.right + SPACING.md
+  };
+  return (
+    <>
+      <CanvasStatusBar hex={draft.rows[0].hex} />
+      <PaletteEditor
+        editor={editor}
+        height={height}
+        insets={contentInsets}
+        rowPadding={rowPadding}
+      />
+      <EditorTopBar
+        name={name}
+        onCancel={goBack}
+        onRename={() => setOpenSheet('rename')}
+        onSave={() => setOpenSheet('save')}
+      />
+      {editor.pickerRow === null && (
+        <FloatingBar edge="bottom">
+          <EditorTools editor={editor} />
+        </FloatingBar>
+      )}
+      <RenameSheet
+        isVisible={openSheet === 'rename'}
+        title={t('editor.name.renamePalette')}
+        label={t('editor.name.paletteField')}
+        initialName={name}
+        onRename={editor.renamePalette}
+        onClose={closeSheet}
+      />
+      <SavePaletteSheet
+        isVisible={openSheet === 'save'}
+        subtitle={isCurated && t('editor.save.curatedCopy')}
+        initialName={hasCuratedName ? truncateName(name, t('editor.name.copySuffix')) : name}
+        colors={draft.rows}
+        onSave={(savedName) => savePalette({ ...applyDraft(palette, draft), name: savedName })}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isVisible={openSheet === 'discard'}
+        title={t('editor.discard.title')}
+        message={t('editor.discard.message')}
+        confirmTitle={t('editor.discard.confirm')}
+        cancelTitle={t('editor.discard.cancel')}
+        onConfirm={goBack}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

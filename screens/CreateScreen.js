@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Screen from '../components/common/Screen';
+import SegmentedControl from '../components/common/SegmentedControl';
+import GenerateMode from '../components/create/GenerateMode';
+import ManualMode from '../components/create/ManualMode';
+import ImportButtons from '../components/import/ImportButtons';
+import PhotoMode from '../components/photo/PhotoMode';
+import { SPACING } from '../constants/theme';
+import { usePaneShape } from '../hooks/usePaneShape';
+
+const MODES = { generate: GenerateMode, manual: ManualMode, photo: PhotoMode };
+
+/** Every mode stays mounted, so its draft survives a change of mode or tab. */
+export default function CreateScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const { isLandscape } = usePaneShape();
+  const [activeMode, setActiveMode] = useState(params?.mode ?? 'generate');
+
+  const [handledParams, setHandledParams] = useState(params);
+  if (params !== handledParams) {
+    setHandledParams(params);
+    if (params?.mode) setActiveMode(params.mode);
+  }
+
+  const modeControl = (
+    <SegmentedControl
+      label={t('editor.create.mode')}
+      options={Object.keys(MODES).map((value) => ({ value, title: t(`editor.create.${value}`) }))}
+      value={activeMode}
+      onChange={setActiveMode}
+      style={isLandscape && styles.headerControl}
+    />
+  );
+  const headerRight = (
+    <>
+      {isLandscape && modeControl}
+      <ImportButtons />
+    </>
+  );
+  return (
+    <Screen
+      title={t('editor.create.title')}
+      headerRight={headerRight}
+      toolbar={!isLandscape && modeControl}
+      isScrollable={false}
+    >
+      {Object.entries(MODES).map(([mode, Mode]) => (
+        <View key={mode} style={mode === activeMode ? styles.activeMode : styles.inactiveMode}>
+          <Mode request={params} />
+        </View>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerControl: { flex: 2, marginRight: SPACING.lg },
+  activeMode: { flex: 1 },
+  inactiveMode: { display: 'none' }
+});
