@@ -10,12 +10,25 @@ function splitColors(colors) {
   );
 }
 
+/** Some files give every color a group of its own. Those colors become one group, at the end. */
+function mergeSingleColorGroups(groups) {
+  const isSingle = (group) => group.colors.length === 1;
+  const singleGroups = groups.filter(isSingle);
+  if (singleGroups.length < 2) return groups;
+  const colors = singleGroups.map(({ name, colors: [color] }) => ({
+    ...color,
+    name: color.name ?? name
+  }));
+  return [...groups.filter((group) => !isSingle(group)), { name: null, colors }];
+}
+
 /**
  * Turns parsed groups into drafts of at most MAX_COLOR_COUNT colors. Groups without a name take
- * `defaultName`, and drafts that would share a name are numbered. A draft can have a single color.
+ * `defaultName`, and drafts that would share a name are numbered. At most one draft has a single
+ * color.
  */
 export function createImportDrafts(groups, defaultName) {
-  const parts = groups.flatMap((group) =>
+  const parts = mergeSingleColorGroups(groups).flatMap((group) =>
     splitColors(group.colors).map((colors) => ({ name: group.name ?? defaultName, colors }))
   );
   const countsByName = new Map();
@@ -30,4 +43,9 @@ export function createImportDrafts(groups, defaultName) {
     kind: 'manual',
     isApproximate: colors.some((color) => color.isApproximate)
   }));
+}
+
+/** Returns `fileName` without its extension, as a palette name. The result can be empty. */
+export function getFileTitle(fileName = '') {
+  return truncateName(fileName.replace(/\.[^.]*$/, ''));
 }
