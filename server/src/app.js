@@ -5,6 +5,7 @@ import { CONTRACT_PATH } from './contract.js';
 import { MAX_AUTH_BODY_BYTES, MAX_PHOTO_BYTES, MAX_PUSH_BODY_BYTES } from './domain/limits.js';
 import { logRequests } from './logger.js';
 import { handleError } from './middleware/handleError.js';
+import { parseJpegBody, parseJsonBody } from './middleware/parseBody.js';
 import { requireSession } from './middleware/requireSession.js';
 import { validateRecords } from './middleware/validateRecords.js';
 import { createAuthRouter } from './routes/auth.js';
@@ -26,9 +27,9 @@ export function createApp({ database, mailer, logger, proxyCount = 0 }) {
 
   // Authentication precedes the body parsers, so an anonymous request cannot buffer a large body.
   app.use(['/sync', '/photos', '/account', '/auth/session'], requireSession(database));
-  app.use('/auth', express.json({ limit: MAX_AUTH_BODY_BYTES }));
-  app.post('/sync/push', express.json({ limit: MAX_PUSH_BODY_BYTES }), validateRecords);
-  app.put('/photos/:id', express.raw({ type: 'image/jpeg', limit: MAX_PHOTO_BYTES }));
+  app.use('/auth', parseJsonBody(MAX_AUTH_BODY_BYTES));
+  app.post('/sync/push', parseJsonBody(MAX_PUSH_BODY_BYTES), validateRecords);
+  app.put('/photos/:id', parseJpegBody(MAX_PHOTO_BYTES));
   app.use(
     OpenApiValidator.middleware({
       apiSpec: CONTRACT_PATH,

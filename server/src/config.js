@@ -1,4 +1,4 @@
-import { cleanEnv, EnvError, makeValidator, port, str } from 'envalid';
+import { cleanEnv, EnvError, makeValidator, port } from 'envalid';
 
 function createUrlValidator(protocols) {
   return makeValidator((value) => {
@@ -10,6 +10,10 @@ function createUrlValidator(protocols) {
 
 const postgresUrl = createUrlValidator(['postgres:', 'postgresql:']);
 const smtpUrl = createUrlValidator(['smtp:', 'smtps:']);
+const mailbox = makeValidator((value) => {
+  if (value.includes('@')) return value;
+  throw new EnvError(`Expected "address" or "Name <address>", received "${value}"`);
+});
 const proxyCount = makeValidator((value) => {
   if (/^\d+$/.test(value)) return Number(value);
   throw new EnvError(`Expected the number of reverse proxies, received "${value}"`);
@@ -20,7 +24,7 @@ export function loadConfig(env) {
   return cleanEnv(env, {
     DATABASE_URL: postgresUrl({ desc: 'PostgreSQL connection URL' }),
     SMTP_URL: smtpUrl({ desc: 'URL of the SMTP server that sends sign-in codes' }),
-    MAIL_FROM: str({ desc: 'Sender address of sign-in emails' }),
+    MAIL_FROM: mailbox({ desc: 'Sender address of sign-in emails' }),
     PORT: port({ default: 4000 }),
     TRUST_PROXY: proxyCount({ default: 0 })
   });

@@ -35,3 +35,7 @@ export function createUnauthorizedError() {
     headers: { 'WWW-Authenticate': 'Bearer' }
   });
 }
+
+export function createPayloadTooLargeError(maxBytes) {
+  return new ApiError('payload_too_large', `The body exceeds the limit of ${maxBytes} bytes.`);
+}

@@ -1,4 +1,4 @@
-import { ApiError } from '../errors.js';
+import { ApiError, createPayloadTooLargeError } from '../errors.js';
 
 // Statuses of the errors that Express, its body parsers and the OpenAPI validator raise.
 const CODE_BY_STATUS = {
@@ -10,9 +10,7 @@ const CODE_BY_STATUS = {
 
 function convertToApiError(error) {
   if (error instanceof ApiError) return error;
-  if (error.type === 'entity.too.large') {
-    return new ApiError('payload_too_large', `The body exceeds the limit of ${error.limit} bytes.`);
-  }
+  if (error.type === 'entity.too.large') return createPayloadTooLargeError(error.limit);
   if (error.status in CODE_BY_STATUS) {
     return new ApiError(CODE_BY_STATUS[error.status], error.message, { headers: error.headers });
   }
