@@ -1,14 +1,9 @@
 import { DEFICIENCIES, simulateColorVision } from '../color/colorVision';
 import { convertHexToOklab, getDeltaE } from '../color/oklab';
+import { listIndexPairs } from './listIndexPairs';
 
 /** Two colors that are closer than this ΔE are hard to tell apart. */
 export const MIN_DELTA_E = 6;
-
-/** Returns every `[firstIndex, secondIndex]` with `firstIndex < secondIndex < count`. */
-export function listIndexPairs(count) {
-  const indexes = Array.from({ length: count }, (_, index) => index);
-  return indexes.flatMap((first) => indexes.slice(first + 1).map((second) => [first, second]));
-}
 
 export function simulateOklab(hex, simulation) {
   return convertHexToOklab(simulateColorVision(hex, simulation));

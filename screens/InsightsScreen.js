@@ -1,0 +1,89 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../components/common/Button';
+import EmptyState from '../components/common/EmptyState';
+import IconButton from '../components/common/IconButton';
+import Screen from '../components/common/Screen';
+import SegmentedControl from '../components/common/SegmentedControl';
+import CheckTab from '../components/insights/CheckTab';
+import ColorsTab from '../components/insights/ColorsTab';
+import PreviewTab from '../components/insights/PreviewTab';
+import { ROUTES } from '../constants/routes';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { usePalette } from '../hooks/usePalette';
+import { listNamedColors } from '../libs/insights/listNamedColors';
+import { replaceHexes } from '../libs/insights/replaceHexes';
+
+const TABS = ['colors', 'check', 'preview'];
+
+function PaletteInsights({ palette }) {
+  const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
+  const [tab, setTab] = useState('colors');
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [shuffleCount, setShuffleCount] = useState(0);
+  const colors = useMemo(() => listNamedColors(palette.colors), [palette.colors]);
+  const openEditor = (draft) => openScreen(ROUTES.editor, { palette: draft });
+  const tabOptions = TABS.map((value) => ({ value, title: t(`insights.tabs.${value}`) }));
+
+  return (
+    <Screen
+      title={palette.name}
+      isScrollable={false}
+      headerRight={
+        <IconButton
+          icon="create-outline"
+          label={t('insights.editPalette')}
+          onPress={() => openEditor(palette)}
+        />
+      }
+      toolbar={
+        <SegmentedControl
+          label={t('insights.title')}
+          options={tabOptions}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+      footer={
+        tab === 'preview' && (
+          <Button
+            icon="shuffle"
+            title={t('insights.preview.shuffle')}
+            onPress={() => setShuffleCount(shuffleCount + 1)}
+          />
+        )
+      }
+    >
+      {tab === 'colors' && (
+        <ColorsTab
+          palette={palette}
+          colors={colors}
+          selectedIndex={Math.min(selectedIndex, colors.length - 1)}
+          onSelect={setSelectedIndex}
+        />
+      )}
+      {tab === 'check' && (
+        <CheckTab colors={colors} onEdit={(hexes) => openEditor(replaceHexes(palette, hexes))} />
+      )}
+      {tab === 'preview' && <PreviewTab colors={colors} shuffleCount={shuffleCount} />}
+    </Screen>
+  );
+}
+
+export default function InsightsScreen({ route }) {
+  const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
+  const palette = usePalette(route.params.paletteId);
+  if (palette) return <PaletteInsights palette={palette} />;
+
+  return (
+    <Screen title={t('insights.title')}>
+      <EmptyState
+        title={t('insights.missing.title')}
+        message={t('insights.missing.message')}
+        action={{ title: t('insights.missing.action'), onPress: () => openScreen(ROUTES.browse) }}
+      />
+    </Screen>
+  );
+}
