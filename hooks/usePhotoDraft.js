@@ -1,0 +1,86 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhotoError } from '../libs/photo/PhotoError';
+import { convertSamplesToDraft } from '../libs/photo/samples';
+import { showErrorToast } from './toast';
+import { useContainer } from './useContainer';
+import { usePalette } from './usePalette';
+
+function namesPhoto(request) {
+  return Boolean(request?.photoUri || request?.paletteId);
+}
+
+/**
+ * The state of Photo mode. `request` holds the Create route's params. `draft` is null or
+ * `{ photo, samples, paletteId, hasChanges }`, with a `paletteId` only for a reopened palette.
+ */
+export function usePhotoDraft(request) {
+  const { t } = useTranslation();
+  const { photos, paletteStore } = useContainer();
+  const [draft, setDraft] = useState(null);
+  const [errorCode, setErrorCode] = useState(null);
+  const [pendingRequest, setPendingRequest] = useState(namesPhoto(request) ? request : null);
+  const reopenedPalette = usePalette(draft?.paletteId);
+
+  const [handledRequest, setHandledRequest] = useState(request);
+  if (request !== handledRequest) {
+    setHandledRequest(request);
+    if (namesPhoto(request)) setPendingRequest(request);
+  }
+
+  const loadDraft = useEffectEvent(async ({ photoUri, paletteId }) => {
+    if (photoUri) return { ...(await photos.openPhoto(photoUri)), hasChanges: true };
+    const palette = paletteStore.getState().palettesById.get(paletteId);
+    return { ...(await photos.reopenPalette(palette)), paletteId, hasChanges: false };
+  });
+
+  // A photo that fails to load leaves an open draft in place.
+  const reportLoadError = useEffectEvent((error) => {
+    const code = error instanceof PhotoError ? error.code : 'unreadable';
+    if (draft) showErrorToast(t(`photo.errors.${code}`));
+    else setErrorCode(code);
+  });
+
+  useEffect(() => {
+    if (!pendingRequest) return undefined;
+    let isCurrent = true;
+    loadDraft(pendingRequest)
+      .then((loadedDraft) => isCurrent && setDraft(loadedDraft))
+      .catch((error) => isCurrent && reportLoadError(error))
+      .finally(() => isCurrent && setPendingRequest(null));
+    return () => {
+      isCurrent = false;
+    };
+  }, [pendingRequest]);
+
+  /** `update(photo, samples)` returns the new samples. */
+  const updateSamples = useCallback((update) => {
+    setDraft((current) => ({
+      ...current,
+      samples: update(current.photo, current.samples),
+      hasChanges: true
+    }));
+  }, []);
+
+  async function saveDraft(name) {
+    await photos.storePhoto(draft.photo);
+    const palette = await paletteStore.getState().savePalette({
+      ...convertSamplesToDraft(draft.samples, draft.photo.id),
+      id: reopenedPalette?.id,
+      name
+    });
+    setDraft(null);
+    setErrorCode(null);
+    return palette;
+  }
+
+  return {
+    draft,
+    errorCode,
+    reopenedPalette,
+    isLoading: pendingRequest !== null,
+    loadPhoto: (photoUri) => setPendingRequest({ photoUri }),
+    updateSamples,
+    saveDraft
+  };
+}

@@ -1,0 +1,46 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useEffect, useMemo, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { offsetPoint } from '../libs/photo/geometry';
+
+// A tap must not replace the extracted color.
+const MIN_DRAG_DISTANCE = 3;
+
+/**
+ * Drags `point` (0..1 fractions) across a photo that is displayed at `width` x `height`. `position`
+ * is a shared value that follows the finger on the UI thread, ahead of the calls of `onMove(point)`.
+ */
+export function usePointDrag({ point, width, height, onMove }) {
+  const position = useSharedValue(point);
+  const startPosition = useSharedValue(point);
+  const [isDragging, setIsDragging] = useState(false);
+
+  useEffect(() => {
+    if (!isDragging) position.set(point);
+  }, [isDragging, point, position]);
+
+  const gesture = useMemo(() => {
+    function finishDrag() {
+      setIsDragging(false);
+      impactAsync(ImpactFeedbackStyle.Light);
+    }
+
+    return Gesture.Pan()
+      .minDistance(MIN_DRAG_DISTANCE)
+      .onStart(() => {
+        startPosition.set(position.get());
+        scheduleOnRN(setIsDragging, true);
+      })
+      .onUpdate(({ translationX, translationY }) => {
+        const offset = { x: translationX / width, y: translationY / height };
+        const nextPoint = offsetPoint(startPosition.get(), offset);
+        position.set(nextPoint);
+        scheduleOnRN(onMove, nextPoint);
+      })
+      .onEnd(() => scheduleOnRN(finishDrag));
+  }, [width, height, onMove, position, startPosition]);
+
+  return { gesture, position, isDragging };
+}
