@@ -21,9 +21,10 @@ function formatColorName(sourceName) {
 function createCombination(number) {
   const colors = sourceColors.filter((color) => color.combinations.includes(number));
   const colorNames = colors.map((color) => formatColorName(color.name));
+  const connector = colors.length === 2 ? 'and' : 'to';
   return {
     key: String(number),
-    name: `Wada ${number}: ${colorNames[0]} and ${colorNames.at(-1)}`,
+    name: `Wada ${number}: ${colorNames[0]} ${connector} ${colorNames.at(-1)}`,
     colors: colors.map((color) => color.hex),
     colorNames
   };
