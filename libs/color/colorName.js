@@ -1,5 +1,5 @@
 import COLOR_NAMES from '../../constants/colorNames.json';
-import { convertHexToOklab, getDeltaE } from './oklab';
+import { convertHexToOklab } from './oklab';
 
 // Dragging a color picker looks up a new hex on every frame, so the cache needs a limit.
 const MAX_CACHE_SIZE = 5000;
@@ -26,26 +26,30 @@ function findLightnessIndex(lightness) {
 
 /**
  * COLOR_NAMES holds `[hex, name]` entries sorted by OKLab lightness. The search scans outward from
- * the lightness of `hex` until the lightness difference alone exceeds the smallest ΔE found.
+ * the lightness of `hex` until the lightness difference alone exceeds the smallest distance found.
+ * It compares squared distances inline, because function calls dominate this loop without a JIT.
  */
 function findNearestName(hex) {
-  const target = convertHexToOklab(hex);
+  const { l, a, b } = convertHexToOklab(hex);
   let nearestIndex = 0;
-  let nearestDeltaE = Infinity;
+  let minSquaredDistance = Infinity;
 
   function scanEntries(startIndex, step) {
-    for (let index = startIndex; index >= 0 && index < COLOR_NAMES.length; index += step) {
+    for (let index = startIndex; index >= 0 && index < cachedOklabs.length; index += step) {
       const candidate = getEntryOklab(index);
-      if (Math.abs(candidate.l - target.l) * 100 >= nearestDeltaE) return;
-      const deltaE = getDeltaE(candidate, target);
-      if (deltaE < nearestDeltaE) {
+      const deltaL = candidate.l - l;
+      if (deltaL * deltaL >= minSquaredDistance) return;
+      const deltaA = candidate.a - a;
+      const deltaB = candidate.b - b;
+      const squaredDistance = deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
+      if (squaredDistance < minSquaredDistance) {
         nearestIndex = index;
-        nearestDeltaE = deltaE;
+        minSquaredDistance = squaredDistance;
       }
     }
   }
 
-  const lightnessIndex = findLightnessIndex(target.l);
+  const lightnessIndex = findLightnessIndex(l);
   scanEntries(lightnessIndex, 1);
   scanEntries(lightnessIndex - 1, -1);
   return COLOR_NAMES[nearestIndex][1];
