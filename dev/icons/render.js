@@ -53,7 +53,8 @@ const ICONS = [
 ];
 
 async function renderIcons() {
-  const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+  const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
+  const browser = await chromium.launch({ executablePath });
   const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
   for (const icon of ICONS) {
     await page.setContent(createSvg(icon));
