@@ -7,7 +7,6 @@ import { useContainer } from '../../hooks/useContainer';
 import { CODE_LENGTH, parseCode } from '../../libs/sync/signInInput';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
-import Screen from '../common/Screen';
 import TextField from '../common/TextField';
 import StepIntro from './StepIntro';
 
@@ -25,17 +24,7 @@ export default function CodeStep({ form }) {
   }
 
   return (
-    <Screen
-      title={t('sync.signIn.title')}
-      onBack={form.returnToEmail}
-      footer={
-        <Button
-          title={t('sync.signIn.verify')}
-          isBusy={form.runningAction === 'verify'}
-          onPress={form.submitCode}
-        />
-      }
-    >
+    <>
       <StepIntro
         title={t('sync.signIn.codeTitle')}
         message={t('sync.signIn.codeMessage', { email: form.recipient })}
@@ -68,7 +57,7 @@ export default function CodeStep({ form }) {
         onPress={form.resendCode}
         style={styles.resendButton}
       />
-    </Screen>
+    </>
   );
 }
 

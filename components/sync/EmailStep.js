@@ -3,7 +3,6 @@ import { ROUTES } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
-import Screen from '../common/Screen';
 import TextField from '../common/TextField';
 import StepIntro from './StepIntro';
 
@@ -12,24 +11,7 @@ export default function EmailStep({ form }) {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
   return (
-    <Screen
-      title={t('sync.signIn.title')}
-      headerRight={
-        <Button
-          isCompact
-          variant="plain"
-          title={t('guide.privacy.title')}
-          onPress={() => openScreen(ROUTES.privacy)}
-        />
-      }
-      footer={
-        <Button
-          title={t('sync.signIn.sendCode')}
-          isBusy={form.runningAction !== null}
-          onPress={form.submitEmail}
-        />
-      }
-    >
+    <>
       <StepIntro title={t('sync.signIn.emailTitle')} message={t('sync.signIn.emailMessage')} />
       <TextField
         autoFocus
@@ -47,6 +29,13 @@ export default function EmailStep({ form }) {
         onSubmitEditing={form.submitEmail}
       />
       {form.formError && <Notice tone="error" message={form.formError} />}
-    </Screen>
+      <Button
+        isCompact
+        variant="plain"
+        icon="shield-checkmark-outline"
+        title={t('sync.signIn.privacy')}
+        onPress={() => openScreen(ROUTES.privacy)}
+      />
+    </>
   );
 }

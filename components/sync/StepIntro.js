@@ -1,20 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { FIXED_COLORS, SPACING } from '../../constants/theme';
-import { usePane } from '../../hooks/useWindowLayout';
+import { usePaneShape } from '../../hooks/usePaneShape';
 import FanIllustration from '../common/FanIllustration';
 import Text from '../common/Text';
 
-// In a shorter pane, the field and its button need the space above the keyboard.
-const MIN_ILLUSTRATED_PANE_HEIGHT = 800;
-
+/** It shrinks with the pane, so that the field below it stays above the keyboard. */
 export default function StepIntro({ title, message }) {
-  const hasIllustration = usePane().height >= MIN_ILLUSTRATED_PANE_HEIGHT;
+  const { isShort, isLandscape } = usePaneShape();
   return (
     <View style={styles.intro}>
-      {hasIllustration && <FanIllustration hexes={FIXED_COLORS.brandFan} size={56} />}
-      <Text role="heading" variant="title" style={styles.text}>
-        {title}
-      </Text>
+      {!isShort && <FanIllustration hexes={FIXED_COLORS.brandFan} size={56} />}
+      {!(isShort && isLandscape) && (
+        <Text role="heading" variant="title" style={styles.text}>
+          {title}
+        </Text>
+      )}
       <Text variant="small" color="textSecondary" style={styles.text}>
         {message}
       </Text>
