@@ -46,5 +46,5 @@ module.exports = defineConfig([
     files: ['*.config.js', 'plugins/**', 'targets/**', 'dev/**', 'e2e/**', '__tests__/**'],
     languageOptions: { globals: globals.node }
   },
-  { files: ['__tests__/**'], languageOptions: { globals: globals.jest } }
+  { files: ['__tests__/**', 'dev/native/**'], languageOptions: { globals: globals.jest } }
 ]);

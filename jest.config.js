@@ -7,6 +7,8 @@ const TRANSPILED_PACKAGES = [
   '@bacons',
   '@gorhom',
   '@shopify',
+  '@szydlovski',
+  'procreate-swatches',
   'standard-navigation',
   'uuid'
 ];
@@ -34,7 +36,9 @@ function createNodeProject(displayName, testMatch) {
 module.exports = {
   testTimeout: 60000,
   projects: [
-    createNodeProject('unit', ['<rootDir>/__tests__/{libs,constants,storage,network}/**/*.test.js']),
+    createNodeProject('unit', [
+      '<rootDir>/__tests__/{libs,constants,storage,network}/**/*.test.js'
+    ]),
     createPhoneProject('ios', [
       '<rootDir>/__tests__/*.test.js',
       '<rootDir>/__tests__/{navigation,screens,components,hooks,stores,operations,device}/**/*.test.js'

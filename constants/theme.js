@@ -3,6 +3,8 @@ export const LIGHT_COLORS = {
   surface: '#FFFFFF',
   controlBackground: '#E8E8EB',
   controlSelected: '#FFFFFF',
+  switchTrack: '#DCDCE0',
+  tile: '#F4F4F5',
   text: '#18181B',
   textSecondary: '#68686F',
   accent: '#D0443B',
@@ -24,6 +26,8 @@ export const DARK_COLORS = {
   surface: '#1D1D20',
   controlBackground: '#2A2A2E',
   controlSelected: '#4A4A50',
+  switchTrack: '#3C3C42',
+  tile: '#2A2A2E',
   text: '#F4F4F5',
   textSecondary: '#A0A0A8',
   accent: '#FF7A70',
@@ -71,6 +75,9 @@ export const SHADOWS = {
   control: '0px 1px 3px rgba(0, 0, 0, 0.18)'
 };
 
+export const DURATIONS_MS = { fade: 220, sheet: 260 };
+export const SPRING = { mass: 1, stiffness: 260, damping: 32, overshootClamping: true };
+
 export const FONTS = {
   title: 'BricolageGrotesque_700Bold',
   regular: 'Inter_400Regular',
@@ -91,6 +98,7 @@ export const TYPOGRAPHY = {
   small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
   section: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 17 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 17 },
+  badge: { fontFamily: FONTS.semibold, fontSize: 11, lineHeight: 15 },
   hex: { fontFamily: FONTS.monoSemibold, fontSize: 20, lineHeight: 25 },
   smallHex: { fontFamily: FONTS.monoSemibold, fontSize: 15, lineHeight: 19 },
   rgb: { fontFamily: FONTS.mono, fontSize: 12, lineHeight: 16 }

@@ -1,4 +1,6 @@
-import initSqlJs from 'sql.js/dist/sql-asm';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline';
+
+export const sqlJsPromise = initSqlJs();
 
 function selectRows(database, sql, parameters) {
   const statement = database.prepare(sql, parameters);
@@ -16,7 +18,7 @@ function selectRows(database, sql, parameters) {
  * Every call opens the same database, so a second container sees the data of the first.
  */
 export function createFakeDatabase() {
-  const databasePromise = initSqlJs().then(({ Database }) => new Database());
+  const databasePromise = sqlJsPromise.then(({ Database }) => new Database());
 
   return async function openDatabase() {
     const database = await databasePromise;
@@ -32,5 +34,30 @@ export function createFakeDatabase() {
       getFirstAsync: async (sql, parameters) => selectRows(database, sql, parameters)[0] ?? null,
       closeAsync: async () => {}
     };
+  };
+}
+
+/** Like createFakeDatabase. After `setFailing(true)`, opening and every statement reject. */
+export function createFailingDatabase() {
+  const openWorkingDatabase = createFakeDatabase();
+  let isFailing = false;
+
+  function addFailure(method) {
+    return async (...parameters) => {
+      if (isFailing) throw new Error('database or disk is full');
+      return method(...parameters);
+    };
+  }
+
+  async function openDatabase() {
+    const methods = Object.entries(await openWorkingDatabase());
+    return Object.fromEntries(methods.map(([name, method]) => [name, addFailure(method)]));
+  }
+
+  return {
+    openDatabase: addFailure(openDatabase),
+    setFailing(value) {
+      isFailing = value;
+    }
   };
 }

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ROUTES } from '../../constants/routes';
+import { SIZES, SPACING } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import FloatingBar from '../common/FloatingBar';
+import Icon from '../common/Icon';
+import IconButton from '../common/IconButton';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import ExportSheet from '../export/ExportSheet';
+import LikeButton from './LikeButton';
+
+export default function PaletteBar({ palette }) {
+  const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
+  const [isExportVisible, setIsExportVisible] = useState(false);
+
+  return (
+    <FloatingBar edge="top">
+      <Touchable
+        label={t('canvas.openInsights', { name: palette.name })}
+        onPress={() => openScreen(ROUTES.insights, { paletteId: palette.id })}
+        style={styles.nameButton}
+      >
+        <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+          {palette.name}
+        </Text>
+        <Icon name="chevron-down" size={15} color="textSecondary" />
+      </Touchable>
+      <LikeButton palette={palette} />
+      <IconButton
+        icon="share-outline"
+        label={t('common.export')}
+        onPress={() => setIsExportVisible(true)}
+      />
+      <IconButton
+        icon="play-outline"
+        label={t('canvas.startAmbient')}
+        onPress={() => openScreen(ROUTES.ambient)}
+      />
+      <ExportSheet
+        palette={palette}
+        isVisible={isExportVisible}
+        onClose={() => setIsExportVisible(false)}
+      />
+    </FloatingBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: SIZES.touchTarget,
+    paddingLeft: 14
+  },
+  name: { flexShrink: 1 }
+});

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import Button from './Button';
+import Sheet from './Sheet';
+import Text from './Text';
+
+export default function ConfirmSheet({
+  isVisible,
+  title,
+  message,
+  confirmTitle,
+  cancelTitle,
+  isBusy,
+  onConfirm,
+  onClose,
+  children
+}) {
+  const { t } = useTranslation();
+  const buttons = (
+    <>
+      <Button title={confirmTitle} isBusy={isBusy} onPress={onConfirm} />
+      <Button title={cancelTitle ?? t('common.cancel')} variant="secondary" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet isVisible={isVisible} title={title} footer={buttons} onClose={onClose}>
+      <Text color="textSecondary">{message}</Text>
+      {children}
+    </Sheet>
+  );
+}

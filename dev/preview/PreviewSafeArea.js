@@ -1,0 +1,25 @@
+import { useWindowDimensions } from 'react-native';
+import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+
+const INSETS = {
+  portraitPhone: { top: 47, right: 0, bottom: 34, left: 0 },
+  landscapePhone: { top: 0, right: 47, bottom: 21, left: 47 },
+  smallPhone: { top: 20, right: 0, bottom: 0, left: 0 },
+  tablet: { top: 24, right: 0, bottom: 20, left: 0 }
+};
+
+function getDeviceInsets({ width, height }) {
+  if (Math.min(width, height) >= 560) return INSETS.tablet;
+  if (Math.max(width, height) < 750) return INSETS.smallPhone;
+  return width > height ? INSETS.landscapePhone : INSETS.portraitPhone;
+}
+
+/** Supplies the safe-area insets of the device that has the window's size. */
+export default function PreviewSafeArea({ children }) {
+  const insets = getDeviceInsets(useWindowDimensions());
+  return (
+    <SafeAreaProvider>
+      <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
+    </SafeAreaProvider>
+  );
+}

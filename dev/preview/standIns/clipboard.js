@@ -1,0 +1,4 @@
+export const clipboard = {
+  readText: () => navigator.clipboard.readText(),
+  writeText: (text) => navigator.clipboard.writeText(text)
+};

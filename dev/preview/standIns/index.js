@@ -1,0 +1,10 @@
+export { clipboard } from './clipboard';
+export { crashReporter } from './crashReporter';
+export { exportFiles } from './exportFiles';
+export { hinge } from './hinge';
+export { importFiles } from './importFiles';
+export { links } from './links';
+export { photoFiles } from './photoFiles';
+export { searchIndex } from './searchIndex';
+export { secureStorage } from './secureStorage';
+export { widget } from './widget';

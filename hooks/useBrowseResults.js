@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+import { filterPalettes } from '../libs/palette/filterPalettes';
+import { useScopePalettes } from './useScopePalettes';
+import { useBrowseStore } from './useStores';
+
+export function useBrowseResults() {
+  const { scope, query, filters } = useBrowseStore();
+  const scopePalettes = useScopePalettes(scope);
+  const palettes = useMemo(
+    () => filterPalettes(scopePalettes, { query, filters }),
+    [scopePalettes, query, filters]
+  );
+  return { palettes, isScopeEmpty: scopePalettes.length === 0 };
+}

@@ -1,0 +1,14 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast } from './toast';
+import { useSettingsStore } from './useStores';
+
+/** Returns `updateSettings(changes)`, which reports a failed write in a toast. */
+export function useUpdateSettings() {
+  const { t } = useTranslation();
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  return useCallback(
+    (changes) => updateSettings(changes).catch(() => showErrorToast(t('common.writeFailed'))),
+    [t, updateSettings]
+  );
+}
