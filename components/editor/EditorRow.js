@@ -37,7 +37,7 @@ function RowControls({ row, position, editor, listGesture, onRename }) {
         >
           {name}
         </Text>
-        <Icon name="pencil" size={12} color={color} />
+        <Icon name="create-outline" size={15} color={color} />
       </Touchable>
       <IconButton
         icon="trash-outline"

@@ -20,7 +20,7 @@ export default function EditorTopBar({ name, onCancel, onRename, onSave }) {
         <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
           {name}
         </Text>
-        <Icon name="pencil" size={13} color="textSecondary" />
+        <Icon name="create-outline" size={16} color="textSecondary" />
       </Touchable>
       <Button isCompact title={t('common.save')} onPress={onSave} />
     </FloatingBar>

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import WheelPicker from 'react-native-wheel-color-picker';
+import { useTheme } from '../../hooks/useTheme';
 
 const THUMB_SIZE = 28;
 
@@ -8,6 +10,7 @@ const THUMB_SIZE = 28;
  * color on layout and on each new `color`, which would change a color that nobody edited.
  */
 export default function HueWheel({ hex, onChange }) {
+  const { colors } = useTheme();
   // `color` stays at this value during a drag, so that the library does not report it back.
   const [dragStartHex, setDragStartHex] = useState(null);
   // The library reports the first color of a touch before it reports the touch.
@@ -36,6 +39,7 @@ export default function HueWheel({ hex, onChange }) {
       sliderHidden
       noSnap
       useNativeLayout
+      wheelLoadingIndicator={<ActivityIndicator color={colors.textSecondary} />}
       onInteractionStart={handleInteractionStart}
       onColorChange={handleColorChange}
       onColorChangeComplete={handleColorChangeComplete}
