@@ -1,0 +1,16 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="48dp"
+  android:height="48dp"
+  android:viewportWidth="48"
+  android:viewportHeight="48">
+  <path
+    android:fillColor="@android:color/white"
+    android:pathData="M2,24a22,22 0 1 0 44,0a22,22 0 1 0 -44,0" />
+  <path
+    android:pathData="M19,15.5L33,24L19,32.5Z"
+    android:strokeColor="@color/colorPrimary"
+    android:strokeLineCap="round"
+    android:strokeLineJoin="round"
+    android:strokeWidth="2.2" />
+</vector>
