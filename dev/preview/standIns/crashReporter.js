@@ -1,0 +1,5 @@
+export const crashReporter = {
+  recordError(error) {
+    console.error('Crash report:', error);
+  }
+};
