@@ -1,0 +1,6 @@
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/dev/native'],
+  testEnvironment: 'node',
+  testTimeout: 180000
+};
