@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
 import { useImportReview } from '../../hooks/useImportReview';
-import { usePagePadding } from '../../hooks/usePagePadding';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
-import Screen from '../common/Screen';
 import DraftCard from './DraftCard';
 import ImportSummary from './ImportSummary';
+import ReviewLayout from './ReviewLayout';
 
 /** The review of several palettes, of which the user selects the ones to save. */
 export default function MultipleReview({ drafts, groups, fileName }) {
   const { t } = useTranslation();
-  const pagePadding = usePagePadding();
   const review = useImportReview(drafts);
 
   const selectionButton = (
@@ -39,26 +35,17 @@ export default function MultipleReview({ drafts, groups, fileName }) {
     </>
   );
   return (
-    <Screen title={t('import.title')} isScrollable={false} footer={footer}>
-      <FlatList
-        data={drafts}
-        ListHeaderComponent={
-          <ImportSummary groups={groups} subtitle={fileName} action={selectionButton} />
-        }
-        renderItem={({ item }) => (
-          <DraftCard
-            draft={item}
-            isSelected={review.isSelected(item)}
-            onToggle={() => review.toggleDraft(item)}
-          />
-        )}
-        windowSize={5}
-        contentContainerStyle={[styles.list, pagePadding]}
-      />
-    </Screen>
+    <ReviewLayout
+      summary={<ImportSummary groups={groups} subtitle={fileName} action={selectionButton} />}
+      footer={footer}
+      drafts={drafts}
+      renderDraft={(draft) => (
+        <DraftCard
+          draft={draft}
+          isSelected={review.isSelected(draft)}
+          onToggle={() => review.toggleDraft(draft)}
+        />
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: SPACING.md, paddingVertical: SPACING.xs }
-});

@@ -5,10 +5,10 @@ import { ROUTES } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePaletteStore } from '../../hooks/useStores';
 import Button from '../common/Button';
-import Screen from '../common/Screen';
 import SavePaletteSheet from '../create/SavePaletteSheet';
 import DraftDetails from './DraftDetails';
 import ImportSummary from './ImportSummary';
+import ReviewLayout from './ReviewLayout';
 
 /** The review of one palette. Saving asks for a name, as everywhere in Create. */
 export default function SingleReview({ draft, groups, fileName }) {
@@ -27,9 +27,12 @@ export default function SingleReview({ draft, groups, fileName }) {
       <Button title={t('import.save', { count: 1 })} onPress={() => setIsSheetVisible(true)} />
     );
   return (
-    <Screen title={t('import.title')} footer={footer}>
-      <ImportSummary groups={groups} subtitle={groups[0].name ?? fileName} />
-      <DraftDetails draft={draft} />
+    <ReviewLayout
+      summary={<ImportSummary groups={groups} subtitle={groups[0].name ?? fileName} />}
+      footer={footer}
+      drafts={[draft]}
+      renderDraft={() => <DraftDetails draft={draft} />}
+    >
       <SavePaletteSheet
         isVisible={isSheetVisible}
         initialName={draft.name}
@@ -37,6 +40,6 @@ export default function SingleReview({ draft, groups, fileName }) {
         onSave={(name) => savePalette({ ...draft, name })}
         onClose={() => setIsSheetVisible(false)}
       />
-    </Screen>
+    </ReviewLayout>
   );
 }

@@ -13,13 +13,21 @@ const SIGNATURE_BYTE_LENGTH = 4;
 const NON_TEXT_CONTENT = /[\0-\x08]|^%PDF/;
 const BRACED_EXTENSIONS = ['css', 'scss', 'less', 'json'];
 
+function isUnclosed(extension, text) {
+  if (extension === 'svg') return !text.includes('</svg>');
+  return BRACED_EXTENSIONS.includes(extension) && text.lastIndexOf('{') > text.lastIndexOf('}');
+}
+
 function parseTextFile(extension, bytes) {
   const text = new TextDecoder().decode(bytes);
   if (NON_TEXT_CONTENT.test(text)) {
     throw new ImportError('unsupported', 'Unsupported file: not ASE, Procreate or UTF-8 text');
   }
-  if (BRACED_EXTENSIONS.includes(extension) && text.lastIndexOf('{') > text.lastIndexOf('}')) {
-    throw new ImportError('truncated', 'File is truncated: the last "{" has no "}"');
+  if (isUnclosed(extension, text)) {
+    throw new ImportError(
+      'truncated',
+      `File is truncated: the .${extension} content is not closed`
+    );
   }
   return parsePaletteText(text);
 }

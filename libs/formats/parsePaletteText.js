@@ -15,16 +15,15 @@ const FULL_WIDTH_CHARACTERS = /[\uFF01-\uFF5E]+/g;
 const PALETTE_NAME_COMMENT = /^[;#] ?Palette Name:(.*)/im;
 const ADDRESS = /\b(?:[a-z]{3,10}:\/\/|coolors\.co\/)[^\s"'<>)]*/gi;
 
-function normalizeText(text) {
+function convertWideCharacters(text) {
   return text
-    .replace(LINE_BREAK, '\n')
     .replace(WIDE_SPACE, ' ')
     .replace(FULL_WIDTH_CHARACTERS, (characters) => characters.normalize('NFKC'));
 }
 
 /** Reads the links in `text`, then the colors around them unless the links hold those already. */
 function parseFreeText(text) {
-  const content = removeComments(text);
+  const content = removeComments(convertWideCharacters(text));
   const linkGroups = parseLinks(content);
   const parseGroup = isCode(content) ? parseCode : parsePlainText;
   const group = parseGroup(content.replace(ADDRESS, ''), PALETTE_NAME_COMMENT.exec(text)?.[1]);
@@ -44,7 +43,7 @@ function parseGroups(text) {
 /** Returns the groups in pasted text, a link or a text file, as parsePaletteFile describes them. */
 export function parsePaletteText(rawText) {
   assertByteLength(rawText.length);
-  const text = normalizeText(rawText);
+  const text = rawText.replace(LINE_BREAK, '\n');
   if (text.trim() === '') throw new ImportError('empty', 'Input is empty');
 
   const groups = parseGroups(text);

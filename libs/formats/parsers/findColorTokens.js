@@ -1,15 +1,18 @@
 import { COLOR_FUNCTION_NAMES, parseColorFunction } from './parseColorFunction';
 
-const TOKEN_PATTERN = new RegExp(
-  [
+function createTokenPattern(bareDigitsPattern) {
+  const alternatives = [
     String.raw`\b(${COLOR_FUNCTION_NAMES.join('|')}) ?\(\s{0,20}([\d.+-][^()]{0,80})\)`,
     // The way brand guides write it: "RGB: 30, 58, 95".
     String.raw`\brgb[:= \t]{1,4}(\d{1,3}(?:[,/ \t]{1,3}\d{1,3}){2})\b`,
     String.raw`(#|\b0x)([a-z\d]{3,9})(?![a-z\d])`,
-    String.raw`(?<![a-z\d])([a-f\d]{5,8}|[a-f\d]{3})(?![a-z\d])`
-  ].join('|'),
-  'gi'
-);
+    String.raw`(?<![a-z\d])(${bareDigitsPattern.source})(?![a-z\d])`
+  ];
+  return new RegExp(alternatives.join('|'), 'gi');
+}
+
+const TOKEN = createTokenPattern(/[a-f\d]{5,8}/);
+const TOKEN_OR_SHORT_HEX = createTokenPattern(/[a-f\d]{5,8}|[a-f\d]{3}/);
 const HEX_DIGITS = /^(?:[a-f\d]{3,4}|[a-f\d]{6}|[a-f\d]{8})$/i;
 // A digit too few or too many, or a wrong letter. Hashtags and numbers ("#12345") do not match.
 const MISTYPED_HEX_DIGITS = /^(?=.*[a-f])(?:(?=.*\d)[a-z\d]{6}|(?=.*\d|fff)[a-fo\d]{5,7})$/i;
@@ -33,15 +36,17 @@ function parseMatch([, functionName, argumentText, rgbText, prefix, prefixedDigi
 }
 
 /**
- * Yields `{ notation, isFunction, hex, text, start, end }` for all in `text` that looks like a color.
- * `notation` is '#', '0x', 'bare' or a function name. `hex` is null for a mistyped color.
+ * Yields `{ notation, isFunction, hex, text, start, end }` for each part of `text` that looks like a
+ * color. `notation` is '#', '0x', 'bare' or a function name, and `hex` is null for a mistyped color.
  * Whether a bare token such as "facade" is a color depends on its context, so callers decide that.
+ * `allowsShortHex` adds bare tokens of three digits.
  */
-export function* findColorTokens(text) {
-  for (const match of text.matchAll(TOKEN_PATTERN)) {
-    const value = parseMatch(match);
+export function* findColorTokens(text, { allowsShortHex = false } = {}) {
+  for (const match of text.matchAll(allowsShortHex ? TOKEN_OR_SHORT_HEX : TOKEN)) {
+    const { notation, isFunction, hex } = parseMatch(match) ?? {};
     const start = match.index;
-    if (value) yield { ...value, text: match[0], start, end: start + match[0].length };
+    if (notation)
+      yield { notation, isFunction, hex, text: match[0], start, end: start + match[0].length };
   }
 }
 

@@ -7,7 +7,7 @@ const CODE_PATTERNS = [
   /\{\s*["'$@\w-]+\s*:/,
   /^[ \t]*(?:--|[$@])[^\s:]+ *:/m,
   /^[ \t]*(?:background|[a-z-]*color): *[#r].*;$/m,
-  /<\/[a-z]+>|\/>/i,
+  /^[ \t]*<[!?a-z].*[>"]$/im,
   /\bColor\(0x/
 ];
 const STATEMENT = /[^;{}]*[;{}]?/g;

@@ -42,11 +42,13 @@ function readColorObject(object) {
   return readString(value.hex) ?? (isSoleColor ? token : readComponents(value));
 }
 
-function getGroupName({ name, title, $description }, key) {
+function getGroupName({ name, title, $description }, key, parentName) {
   // A token group's key is a slug, and Fandeck writes the full name as the description.
   const isDescriptionName =
     typeof $description === 'string' && createPaletteSlug({ name: $description }) === key;
-  return parseName(name) ?? parseName(title) ?? (isDescriptionName ? $description : key);
+  if (isDescriptionName) return $description;
+  const keyName = key === null || LIST_KEY.test(key) ? parentName : key;
+  return parseName(name) ?? parseName(title) ?? keyName;
 }
 
 /** Returns one group for each array or object in `root` that directly holds colors. */
@@ -54,9 +56,8 @@ function collectGroups(root) {
   const groups = [];
   let colorCount = 0;
 
-  function visitContainer(container, inheritedName, depth) {
+  function visitContainer(container, groupName, depth) {
     const isArray = Array.isArray(container);
-    const groupName = getGroupName(container, inheritedName);
     const isColorList =
       isArray || Object.values(container).some((value) => isCertainColor(readString(value)));
     const builder = createGroupBuilder();
@@ -72,14 +73,14 @@ function collectGroups(root) {
         assertColorCount(colorCount);
         builder.addToken(token, { name: value.name ?? (isArray ? null : key), isRepeatable: true });
       } else if (isContainer(value) && depth < MAX_DEPTH) {
-        children.push([value, isArray || LIST_KEY.test(key) ? groupName : key]);
+        children.push([value, getGroupName(value, isArray ? null : key, groupName)]);
       }
     }
     groups.push(builder.buildGroup(groupName));
     children.forEach(([child, name]) => visitContainer(child, name, depth + 1));
   }
 
-  visitContainer(root, null, 0);
+  visitContainer(root, getGroupName(root, null, null), 0);
   return groups.filter((group) => group.colors.length > 0);
 }
 

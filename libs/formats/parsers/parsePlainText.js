@@ -1,8 +1,9 @@
 // Lists, spreadsheet rows and prose.
+import { MAX_IMPORT_COLOR_COUNT } from '../../../constants/import';
 import { convertHexToOklab, getDeltaE } from '../../color/oklab';
 import { createGroupBuilder } from './createGroupBuilder';
 import { findColorTokens, isAmbiguous, isHexWord } from './findColorTokens';
-import { findLabels, getGaps, hasWord } from './findLabels';
+import { findLabels, findNameColumn, getGaps, hasWord } from './findLabels';
 import { assertColorCount } from './importError';
 
 const LINE = /.+/g;
@@ -10,6 +11,8 @@ const LINE = /.+/g;
 const MAX_RESTATEMENT_DELTA_E = 1;
 // "255" and "100" are more often a channel or the step of a ramp than a short hex value.
 const SHORT_HEX = /^(?:(?=.*[a-f])...|(\d)\1\1)$/i;
+// Longer text is not a list of short hex values, and can have a million three-digit numbers.
+const MAX_SHORT_HEX_LIST_LENGTH = MAX_IMPORT_COLOR_COUNT * 10;
 
 /** Tests whether `token` gives the previous color in another notation, as brand guides do. */
 function isRestatement(token, previousToken) {
@@ -21,11 +24,12 @@ function isRestatement(token, previousToken) {
 
 /** Returns the lines that have tokens. `isList` tells that only punctuation surrounds them. */
 function scanLines(text) {
+  const options = { allowsShortHex: text.length <= MAX_SHORT_HEX_LIST_LENGTH };
   const lines = [];
   let colorCount = 0;
   for (const [lineText] of text.matchAll(LINE)) {
     const tokens = [];
-    for (const token of findColorTokens(lineText)) {
+    for (const token of findColorTokens(lineText, options)) {
       if (!isAmbiguous(token) && !isRestatement(token, tokens.at(-1))) colorCount += 1;
       assertColorCount(colorCount);
       tokens.push(token);
@@ -72,13 +76,14 @@ function mergeRestatements(tokens, tokenOfPreviousLine) {
 export function parsePlainText(text, paletteName) {
   const lines = scanLines(text);
   const isColor = createColorFilter(lines);
+  const nameColumnIndex = findNameColumn(text);
   const builder = createGroupBuilder();
   let lastToken = null;
 
   for (const line of lines) {
     const colorTokens = line.tokens.filter((token) => isColor(token, line));
     const tokens = mergeRestatements(colorTokens, lastToken);
-    const names = line.isList ? [] : findLabels(line.text, tokens);
+    const names = line.isList ? [] : findLabels(line.text, tokens, nameColumnIndex);
     tokens.forEach((token, index) => {
       const name = names[index];
       builder.addToken(token, { name, isRepeatable: line.isList || Boolean(name) });
