@@ -49,7 +49,7 @@ describe.each(Object.entries(STARTS))('from a %s start', (_, startWithUrl) => {
     ['fandeck://random', 'button', /, insights$/],
     ['fandeck://ambient', 'button', /^Exit Ambient/],
     ['fandeck://create', 'heading', 'Create'],
-    ['fandeck://camera', 'button', 'Close'],
+    ['fandeck://camera', 'button', 'Close camera'],
     ['fandeck://browse', 'heading', 'Browse'],
     [IMPORT_URL, 'button', /^Save/]
   ])('%s opens its screen', async (url, role, name) => {

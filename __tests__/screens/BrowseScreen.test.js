@@ -5,7 +5,14 @@ import { findPack } from '../../libs/palette/catalog';
 import { getBrowseCount, getCardLabels } from '../support/browse';
 import { createDraft } from '../support/drafts';
 import { createFailingDatabase } from '../support/fakes/database';
-import { pressButton, pressByRole, pressTab, renderApp, restartApp } from '../support/renderApp';
+import {
+  advanceTimers,
+  pressButton,
+  pressByRole,
+  pressTab,
+  renderApp,
+  restartApp
+} from '../support/renderApp';
 
 async function applyFilter(filter, option) {
   await pressButton(filter);
@@ -121,6 +128,7 @@ describe('likes', () => {
         .map((element) => element.props)
         .filter((props) => props.hexes || props.name.startsWith('heart'));
     await renderApp();
+    await advanceTimers(1000);
     const previousProps = getCardProps();
 
     await pressButton('Like Fig and Honey');

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LAYOUTS } from '../../constants/palette';
 import { fireCanvasGesture, getCanvasPaletteName, swipeCanvas } from '../support/canvas';
 import { createDraft } from '../support/drafts';
-import { pressButton, pressTab, renderApp, restartApp } from '../support/renderApp';
+import { flushUpdates, pressButton, pressTab, renderApp, restartApp } from '../support/renderApp';
 
 async function openCanvas(cardName = /^Harbor at Dusk, /) {
   const app = await renderApp();
@@ -55,6 +55,7 @@ describe('paging', () => {
     fireEvent(screen.getByRole('button', { name: /#1E3A5F/ }), 'accessibilityAction', {
       nativeEvent: { actionName: 'nextPalette' }
     });
+    await flushUpdates();
 
     expect(getCanvasPaletteName()).toBe('Fig and Honey');
   });

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { DURATIONS_MS } from '../../constants/theme';
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -15,6 +15,7 @@ import SheetOverlay from './SheetOverlay';
  * (false leaves the screen behind it undimmed), `isScrollEnabled` and `onHeightChange(height)`.
  */
 export default function Sheet({ isVisible, onClose, ...props }) {
+  const sheetId = useId();
   const { openSheetStore } = useContainer();
   const { hasHinge, fullPane, listPane } = useWindowLayout();
   const enclosingPane = usePane();
@@ -48,7 +49,7 @@ export default function Sheet({ isVisible, onClose, ...props }) {
   return (
     <Portal>
       <SheetOverlay
-        key={openCount}
+        key={`${sheetId}-${openCount}`}
         pane={pane}
         isVisible={isVisible}
         onClose={onClose}

@@ -1,6 +1,6 @@
 const MAX_TAP_DISTANCE = 10;
 
-/** A mouse drag ends in a click, and a finger's swipe does not. This makes the mouse a finger. */
+/** On a phone a swipe or a long press cancels the tap. A mouse would still send its click. */
 export function suppressClickAfterDrag() {
   let startPoint = { x: 0, y: 0 };
 
@@ -11,7 +11,9 @@ export function suppressClickAfterDrag() {
   function stopDragClick(event) {
     const distance = Math.hypot(event.clientX - startPoint.x, event.clientY - startPoint.y);
     const isPointerClick = event.detail > 0;
-    if (isPointerClick && distance > MAX_TAP_DISTANCE) event.stopPropagation();
+    // After a long press, the screen that it opened hides the target.
+    const isTargetHidden = !event.target.checkVisibility();
+    if (isPointerClick && (distance > MAX_TAP_DISTANCE || isTargetHidden)) event.stopPropagation();
   }
 
   window.addEventListener('pointerdown', recordStartPoint, { capture: true });
