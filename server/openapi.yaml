@@ -153,15 +153,12 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
 
   /photos/{id}:
-    parameters:
-      - name: id
-        in: path
-        required: true
-        schema: { $ref: '#/components/schemas/Id' }
     put:
       operationId: uploadPhoto
       summary: Store a photo's JPEG file, at most 5 MiB
       description: The file is erased as soon as no non-deleted palette refers to the photo.
+      parameters:
+        - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
       requestBody:
         required: true
         content:
@@ -194,6 +191,8 @@ paths:
     get:
       operationId: downloadPhoto
       summary: Download a photo's JPEG file
+      parameters:
+        - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
       responses:
         '200':
           description: The file.
@@ -237,7 +236,7 @@ components:
           schema: { $ref: '#/components/schemas/ErrorResponse' }
     Failure:
       description: >-
-        400 `invalid_request`, 404 `not_found`, 405 `method_not_allowed`, 413 `payload_too_large`,
+        400 `invalid_request`, 404 `not_found`, 413 `payload_too_large`,
         415 `unsupported_media_type`, 500 `internal_error` or 503 `database_unavailable`.
       content:
         application/json:
@@ -436,7 +435,6 @@ components:
                 - invalid_records
                 - invalid_request
                 - mail_unavailable
-                - method_not_allowed
                 - not_found
                 - payload_too_large
                 - photo_not_referenced

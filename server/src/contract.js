@@ -1,16 +1,25 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import YAML from 'yaml';
 
-export const CONTRACT_PATH = path.join(import.meta.dirname, '../openapi.yaml');
-export const contract = YAML.parse(readFileSync(CONTRACT_PATH, 'utf8'));
+const CONTRACT_URL = new URL('../openapi.yaml', import.meta.url);
 
-// Strict mode rejects the OpenAPI keywords that surround the schemas.
-const ajv = addFormats(new Ajv({ strict: false })).addSchema(contract, 'contract');
+export const contract = YAML.parse(readFileSync(CONTRACT_URL, 'utf8'));
 
-/** Returns the Ajv validation function of the schema at the JSON pointer `pointer`. */
-export function getSchemaValidator(pointer) {
-  return ajv.getSchema(`contract${pointer}`);
+// `example` is an OpenAPI annotation that JSON Schema does not define.
+const ajv = addFormats(new Ajv({ keywords: ['example'] }));
+for (const [name, schema] of Object.entries(contract.components.schemas)) {
+  ajv.addSchema(schema, `#/components/schemas/${name}`);
+}
+
+/** Returns the cached Ajv validation function of `schema`, a schema object of the contract. */
+export function compileSchema(schema) {
+  return ajv.compile(schema);
+}
+
+export function findOperation(operationId) {
+  return Object.values(contract.paths)
+    .flatMap((pathItem) => Object.values(pathItem))
+    .find((operation) => operation.operationId === operationId);
 }

@@ -8,7 +8,6 @@ const STATUS_BY_CODE = {
   unauthorized: 401,
   quota_exceeded: 403,
   not_found: 404,
-  method_not_allowed: 405,
   photo_not_referenced: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,

@@ -28,6 +28,10 @@ function shutDown(signal) {
   logger.info({ signal }, 'shutting down');
   clearInterval(cleanupTimer);
   server.close();
+  // close() keeps busy keep-alive connections open, and a proxy would continue to use them.
+  server.prependListener('request', (request, response) => {
+    response.setHeader('Connection', 'close');
+  });
   setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
 }
 

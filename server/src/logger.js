@@ -1,5 +1,4 @@
 import pino from 'pino';
-import pinoHttp from 'pino-http';
 
 // PostgreSQL and SMTP errors quote row values and recipients, so messages are not logged.
 function serializeError(error) {
@@ -11,17 +10,7 @@ function serializeError(error) {
   };
 }
 
-const serializers = {
-  err: serializeError,
-  req: (request) => ({ method: request.method, path: request.path }),
-  res: (response) => ({ statusCode: response.statusCode })
-};
-
 /** Creates a JSON logger that writes to the stream `destination`, by default stdout. */
 export function createLogger(destination) {
-  return pino({ serializers }, destination);
-}
-
-export function logRequests(logger) {
-  return pinoHttp({ logger, serializers, wrapSerializers: false });
+  return pino({ serializers: { err: serializeError } }, destination);
 }

@@ -130,8 +130,17 @@ describe('logs', () => {
 
     await client.pullPage('2025-03-01T10:00:00Z');
 
-    const { req, res } = JSON.parse(logLines.at(-1));
-    expect([req, res]).toEqual([{ method: 'GET', path: '/sync/pull' }, { statusCode: 200 }]);
+    expect(JSON.parse(logLines.at(-1))).toEqual({
+      level: 30,
+      time: expect.any(Number),
+      pid: process.pid,
+      hostname: expect.any(String),
+      msg: 'request',
+      method: 'GET',
+      path: '/sync/pull',
+      status: 200,
+      durationMs: expect.any(Number)
+    });
   });
 
   test('a sign-in is logged without its email, code or token', async () => {

@@ -1,14 +1,14 @@
-import { contract, getSchemaValidator } from '../contract.js';
+import { compileSchema, contract } from '../contract.js';
 import { ApiError } from '../errors.js';
 
 const ID_FIELD_BY_COLLECTION = { palettes: 'id', likes: 'paletteId', photos: 'id' };
 
 function findInvalidRecords(collection, records) {
   const { items, maxItems } = contract.components.schemas.PushRequest.properties[collection];
-  // The OpenAPI validator rejects a missing or oversized array as a whole.
+  // validateRequest rejects a missing or oversized array as a whole.
   if (!Array.isArray(records) || records.length > maxItems) return [];
 
-  const matchesSchema = getSchemaValidator(items.$ref);
+  const matchesSchema = compileSchema(items);
   const idField = ID_FIELD_BY_COLLECTION[collection];
   const seenIds = new Set();
   const invalidRecords = [];
@@ -24,7 +24,7 @@ function findInvalidRecords(collection, records) {
 
 /**
  * Rejects a push with the index of every invalid record, so that the client can resend the others.
- * The OpenAPI validator stops at the first error and cannot detect a repeated id.
+ * validateRequest stops at the first error and cannot detect a repeated id.
  */
 export function validateRecords(request, response, next) {
   const details = Object.keys(ID_FIELD_BY_COLLECTION).flatMap((collection) =>

@@ -3,7 +3,7 @@ import { Router } from 'express';
 export function createHealthRouter({ database }) {
   const router = Router();
 
-  router.get('/health', async (request, response) => {
+  router.get('/', async (request, response) => {
     await database.checkConnection();
     response.json({ status: 'ok' });
   });

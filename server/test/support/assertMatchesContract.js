@@ -1,36 +1,30 @@
 import assert from 'node:assert/strict';
-import { contract, getSchemaValidator } from '../../src/contract.js';
+import { compileSchema, contract } from '../../src/contract.js';
 
-const FAILURE_POINTER = '#/components/responses/Failure';
-
-function escapePointerToken(token) {
-  return token.replaceAll('/', '~1');
-}
-
-function findContractPath(pathname) {
-  return Object.keys(contract.paths).find((path) =>
-    new RegExp(`^${path.replace(/{\w+}/g, '[^/]+')}$`).test(pathname)
+function findResponses(method, url) {
+  const { pathname } = new URL(url);
+  const path = Object.keys(contract.paths).find((template) =>
+    new RegExp(`^${template.replace(/{\w+}/g, '[^/]+')}$`).test(pathname)
   );
+  return contract.paths[path]?.[method.toLowerCase()]?.responses ?? {};
 }
 
-/** Throws unless openapi.yaml declares the status, content type and body of `response`. */
-export function assertMatchesContract(response) {
-  const { request, status, type, body } = response;
+function resolveResponse(declaration = contract.components.responses.Failure) {
+  const sharedName = declaration.$ref?.split('/').at(-1);
+  return sharedName ? contract.components.responses[sharedName] : declaration;
+}
+
+/** Throws unless openapi.yaml declares the status, content type and body of a supertest response. */
+export function assertMatchesContract({ request, status, type, body }) {
   const label = `${request.method} ${request.url} ${status}`;
-  const method = request.method.toLowerCase();
-  const path = findContractPath(new URL(request.url).pathname);
-  const declaredResponse = contract.paths[path]?.[method]?.responses[status];
-  assert(declaredResponse || status >= 400, `${label}: undeclared status`);
+  const declaration = findResponses(request.method, request.url)[status];
+  assert(declaration || status >= 400, `${label}: undeclared status`);
   if (status === 204) return;
 
-  const responsePointer = declaredResponse
-    ? (declaredResponse.$ref ?? `#/paths/${escapePointerToken(path)}/${method}/responses/${status}`)
-    : FAILURE_POINTER;
-  const validateBody = getSchemaValidator(
-    `${responsePointer}/content/${escapePointerToken(type)}/schema`
-  );
-  assert(validateBody, `${label}: undeclared content type ${type}`);
+  const content = resolveResponse(declaration).content[type];
+  assert(content, `${label}: undeclared content type ${type}`);
   if (type === 'application/json') {
-    assert(validateBody(body), `${label}: ${JSON.stringify(validateBody.errors)}`);
+    const validate = compileSchema(content.schema);
+    assert(validate(body), `${label}: ${JSON.stringify(validate.errors)}`);
   }
 }
