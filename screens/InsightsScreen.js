@@ -11,6 +11,7 @@ import PreviewTab from '../components/insights/PreviewTab';
 import { ROUTES } from '../constants/routes';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { usePalette } from '../hooks/usePalette';
+import { usePaneShape } from '../hooks/usePaneShape';
 import { listNamedColors } from '../libs/insights/listNamedColors';
 import { replaceHexes } from '../libs/insights/replaceHexes';
 
@@ -19,23 +20,36 @@ const TABS = ['colors', 'check', 'preview'];
 function PaletteInsights({ palette }) {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
+  const { isLandscape } = usePaneShape();
   const [tab, setTab] = useState('colors');
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [shuffleCount, setShuffleCount] = useState(0);
   const colors = useMemo(() => listNamedColors(palette.colors), [palette.colors]);
   const openEditor = (draft) => openScreen(ROUTES.editor, { palette: draft });
   const tabOptions = TABS.map((value) => ({ value, title: t(`insights.tabs.${value}`) }));
+  const shuffleButton = {
+    icon: 'shuffle',
+    label: t('insights.preview.shuffle'),
+    onPress: () => setShuffleCount(shuffleCount + 1)
+  };
+  // In landscape, a footer would leave too little room for the previews.
+  const hasFooter = tab === 'preview' && !isLandscape;
 
   return (
     <Screen
       title={palette.name}
       isScrollable={false}
       headerRight={
-        <IconButton
-          icon="create-outline"
-          label={t('insights.editPalette')}
-          onPress={() => openEditor(palette)}
-        />
+        <>
+          {tab === 'preview' && isLandscape && (
+            <IconButton {...shuffleButton} background="controlBackground" />
+          )}
+          <IconButton
+            icon="create-outline"
+            label={t('insights.editPalette')}
+            onPress={() => openEditor(palette)}
+          />
+        </>
       }
       toolbar={
         <SegmentedControl
@@ -46,13 +60,7 @@ function PaletteInsights({ palette }) {
         />
       }
       footer={
-        tab === 'preview' && (
-          <Button
-            icon="shuffle"
-            title={t('insights.preview.shuffle')}
-            onPress={() => setShuffleCount(shuffleCount + 1)}
-          />
-        )
+        hasFooter && <Button {...shuffleButton} variant="secondary" title={shuffleButton.label} />
       }
     >
       {tab === 'colors' && (
@@ -66,7 +74,9 @@ function PaletteInsights({ palette }) {
       {tab === 'check' && (
         <CheckTab colors={colors} onEdit={(hexes) => openEditor(replaceHexes(palette, hexes))} />
       )}
-      {tab === 'preview' && <PreviewTab colors={colors} shuffleCount={shuffleCount} />}
+      {tab === 'preview' && (
+        <PreviewTab colors={colors} shuffleCount={shuffleCount} hasFooter={hasFooter} />
+      )}
     </Screen>
   );
 }

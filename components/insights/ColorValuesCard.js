@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FONTS, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useCopyText } from '../../hooks/useCopyText';
+import { usePaneShape } from '../../hooks/usePaneShape';
 import { useTheme } from '../../hooks/useTheme';
 import { getLabelColor } from '../../libs/color/contrast';
 import { describeColor } from '../../libs/color/describeColor';
@@ -11,9 +12,14 @@ import Icon from '../common/Icon';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
+function removeFunctionName(value) {
+  return value.replace(/^\w+\((.*)\)$/, '$1');
+}
+
 export default function ColorValuesCard({ color: { hex, name } }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = usePaneShape();
   const copyText = useCopyText();
   const labelColor = getLabelColor(hex);
 
@@ -41,7 +47,7 @@ export default function ColorValuesCard({ color: { hex, name } }) {
               {format}
             </Text>
             <Text variant="caption" style={styles.value}>
-              {value}
+              {isNarrow ? removeFunctionName(value) : value}
             </Text>
             <Icon name="copy-outline" size={16} color="textSecondary" />
           </Touchable>
@@ -70,6 +76,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs
   },
   dividedRow: { borderTopWidth: 1 },
-  format: { minWidth: 48 },
+  format: { minWidth: 50 },
   value: { flex: 1, fontFamily: FONTS.mono }
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { usePaneShape } from '../../hooks/usePaneShape';
 import { SIMULATIONS } from '../../libs/color/colorVision';
 import { separateColors } from '../../libs/insights/separateColors';
 import { isSeparated } from '../../libs/insights/similarPairs';
@@ -15,6 +16,7 @@ import SimulationRow from './SimulationRow';
 
 export default function ColorVisionSection({ colors, onEdit }) {
   const { t } = useTranslation();
+  const { isNarrow } = usePaneShape();
   const [repairedHexes, setRepairedHexes] = useState(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const hexes = colors.map((color) => color.hex);
@@ -42,7 +44,8 @@ export default function ColorVisionSection({ colors, onEdit }) {
           <Button
             isCompact
             variant="secondary"
-            icon="color-wand-outline"
+            icon={isNarrow ? undefined : 'color-wand-outline'}
+            style={styles.button}
             title={t('insights.repair.action')}
             onPress={repairColors}
           />
@@ -71,5 +74,6 @@ export default function ColorVisionSection({ colors, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg }
+  card: { gap: SPACING.lg },
+  button: { paddingHorizontal: SPACING.sm }
 });

@@ -37,6 +37,6 @@ export default function ContrastCell({ text, background, style, onPress }) {
 const styles = StyleSheet.create({
   cell: { alignItems: 'center', justifyContent: 'center' },
   sample: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 24 },
-  ratio: { fontFamily: FONTS.mono, textAlign: 'center' },
+  ratio: { fontFamily: FONTS.mono, letterSpacing: -0.5, textAlign: 'center' },
   passingRatio: { fontFamily: FONTS.monoSemibold }
 });

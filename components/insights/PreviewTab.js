@@ -8,22 +8,30 @@ import ChartPreview from './previews/ChartPreview';
 import PosterPreview from './previews/PosterPreview';
 import TabPage from './TabPage';
 
-export default function PreviewTab({ colors, shuffleCount }) {
+export default function PreviewTab({ colors, shuffleCount, hasFooter }) {
   const { t } = useTranslation();
   const hexes = colors.map((color) => color.hex);
   const roles = assignPreviewRoles(hexes, shuffleCount);
-  const textHex = roles.background.text;
+  const addedHexes = [roles.background.fill, roles.background.text].filter(
+    (hex) => !hexes.includes(hex)
+  );
 
   return (
-    <TabPage hasFooter>
+    <TabPage hasFooter={hasFooter}>
       <View style={styles.row}>
         <PosterPreview roles={roles} style={styles.half} />
         <AppPreview roles={roles} style={styles.half} />
       </View>
       <View style={styles.column}>
         <ChartPreview roles={roles} />
-        {!hexes.includes(textHex) && (
-          <Notice message={t('insights.preview.adjustedText', { hex: textHex })} />
+        {addedHexes.length > 0 && (
+          <Notice
+            message={t('insights.preview.addedColors', {
+              count: addedHexes.length,
+              first: addedHexes[0],
+              second: addedHexes[1]
+            })}
+          />
         )}
       </View>
     </TabPage>

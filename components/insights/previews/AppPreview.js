@@ -74,8 +74,9 @@ function ActivityRow({ activity: { id, y, iconPath }, surface, accent }) {
   );
 }
 
-export default function AppPreview({ roles: { background, surface, accents }, style }) {
+export default function AppPreview({ roles: { background, surface, primary, accents }, style }) {
   const { t } = useTranslation();
+  const otherAccents = accents.filter((accent) => accent !== primary);
   return (
     <PreviewFrame
       title={t('insights.preview.app.title')}
@@ -85,14 +86,14 @@ export default function AppPreview({ roles: { background, surface, accents }, st
       style={style}
     >
       <G transform={`translate(${MARGIN} 0)`}>
-        <Header background={background} accent={accents.at(-1)} />
-        <GoalCard accent={accents[0]} />
+        <Header background={background} accent={otherAccents.at(-1)} />
+        <GoalCard accent={primary} />
         {ACTIVITIES.map((activity, index) => (
           <ActivityRow
             key={activity.id}
             activity={activity}
             surface={surface}
-            accent={accents[index + 1]}
+            accent={otherAccents[index]}
           />
         ))}
         <Rect y={250} width={CONTENT_WIDTH} height={32} rx={16} fill={background.text} />

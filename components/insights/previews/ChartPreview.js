@@ -74,7 +74,7 @@ function Donut({ accents }) {
   );
 }
 
-export default function ChartPreview({ roles: { background, rule, accents } }) {
+export default function ChartPreview({ roles: { background, primary, accents } }) {
   const { t } = useTranslation();
   const months = t('insights.preview.chart.months').split(' ');
   return (
@@ -99,27 +99,20 @@ export default function ChartPreview({ roles: { background, rule, accents } }) {
             <Text x={-6} y={4} textAnchor="end">
               {String(value)}
             </Text>
-            <Rect width={PLOT.width} height={1} fill={rule} />
+            <Rect width={PLOT.width} height={1} fillOpacity={0.2} />
           </G>
         ))}
         {months.map((month, index) => (
           <StackedBar key={month} monthIndex={index} month={month} accents={accents} />
         ))}
         <Donut accents={accents} />
-        <Rect
-          x={WIDTH - MARGIN - 84}
-          y={20}
-          width={84}
-          height={22}
-          rx={11}
-          fill={accents[0].fill}
-        />
+        <Rect x={WIDTH - MARGIN - 84} y={20} width={84} height={22} rx={11} fill={primary.fill} />
         <Text
           x={WIDTH - MARGIN - 42}
           y={34.5}
           textAnchor="middle"
           fontFamily={FONTS.semibold}
-          fill={accents[0].text}
+          fill={primary.text}
         >
           {t('insights.preview.chart.trend')}
         </Text>
