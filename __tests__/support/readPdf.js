@@ -1,4 +1,4 @@
-import { PDFDocument, PDFHexString, PDFName, decodePDFRawStream } from 'pdf-lib/cjs';
+import { PDFDocument, PDFHexString, PDFName, ParseSpeeds, decodePDFRawStream } from 'pdf-lib/cjs';
 
 const TEXT_PATTERN = /\/ActualText <(\w+)>[^]*?EMC|\/(\w+) [\d.]+ Tf [^<]*<(\w*)> Tj/g;
 
@@ -17,7 +17,7 @@ function createGlyphDecoder(font) {
 
 /** Resolves to `{ width, height, content, lines }` for each page. `lines` is its selectable text. */
 export async function readPdfPages(bytes) {
-  const pages = (await PDFDocument.load(bytes)).getPages();
+  const pages = (await PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Fastest })).getPages();
   const fonts = pages[0].node.Resources().lookup(PDFName.Font);
   const decoders = Object.fromEntries(
     fonts.keys().map((key) => [key.decodeText(), createGlyphDecoder(fonts.lookup(key))])

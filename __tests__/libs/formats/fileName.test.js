@@ -14,7 +14,13 @@ test.each([
   expect(createFileName(name, 'ase')).toBe(expected);
 });
 
+test('keeps the suffix after a name of the maximum length', () => {
+  expect(createFileName('x'.repeat(60), 'png', ' wallpaper')).toBe(
+    `${'x'.repeat(50)} wallpaper.png`
+  );
+});
+
 test('stays within the 255 bytes that file systems allow', () => {
-  const fileName = createFileName(`${'🌸'.repeat(60)} with photo`, 'tokens.json');
+  const fileName = createFileName('🌸'.repeat(60), 'tokens.json');
   expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
 });

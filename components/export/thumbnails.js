@@ -1,0 +1,104 @@
+import { Dimensions, Image, StyleSheet, View } from 'react-native';
+import { FONTS, LIGHT_COLORS, RADIUS, SHADOWS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { getLabelColor } from '../../libs/color/contrast';
+import ColorStrip from '../common/ColorStrip';
+import Icon from '../common/Icon';
+import ImageText from './ImageText';
+import Wallpaper from './Wallpaper';
+
+const WIDTH = 80;
+const HEIGHT = 100;
+const CORNER_RADIUS = SPACING.sm;
+
+function listHexes(palette) {
+  return palette.colors.map((color) => color.hex);
+}
+
+function renderHexLabel(hex) {
+  return (
+    <View style={styles.hexLabel}>
+      <ImageText fontFamily={FONTS.monoSemibold} fontSize={7.5} color={getLabelColor(hex)}>
+        {hex}
+      </ImageText>
+    </View>
+  );
+}
+
+export function PosterThumbnail({ palette }) {
+  return (
+    <ColorStrip
+      isVertical
+      hexes={listHexes(palette)}
+      height={HEIGHT}
+      radius={CORNER_RADIUS}
+      renderSwatch={renderHexLabel}
+      style={styles.frame}
+    />
+  );
+}
+
+export function PhotoPosterThumbnail({ palette, photoSource }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.frame, styles.photoPoster, { backgroundColor: colors.switchTrack }]}>
+      <View style={styles.photo}>
+        <Icon name="image-outline" />
+        {photoSource && <Image source={{ uri: photoSource.uri }} style={StyleSheet.absoluteFill} />}
+      </View>
+      <ColorStrip hexes={listHexes(palette)} height={28} radius={0} />
+    </View>
+  );
+}
+
+export function WallpaperThumbnail({ palette, layout }) {
+  const { colors } = useTheme();
+  const screen = Dimensions.get('screen');
+  const scale = Math.min(WIDTH / screen.width, HEIGHT / screen.height);
+  return (
+    <View style={[styles.frame, styles.centered]}>
+      <View style={styles.screen}>
+        <Wallpaper
+          palette={palette}
+          layout={layout}
+          width={screen.width * scale}
+          height={screen.height * scale}
+        />
+        <View style={[styles.screenOutline, { borderColor: colors.border }]} />
+      </View>
+    </View>
+  );
+}
+
+export function PdfThumbnail({ palette }) {
+  return (
+    <View style={[styles.frame, styles.page]}>
+      <ImageText
+        fontFamily={FONTS.title}
+        fontSize={6.5}
+        color={LIGHT_COLORS.text}
+        numberOfLines={1}
+      >
+        {palette.name}
+      </ImageText>
+      <ColorStrip isVertical hexes={listHexes(palette)} height={70} radius={2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: WIDTH, maxWidth: '86%', height: HEIGHT },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  hexLabel: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.sm },
+  photoPoster: { borderRadius: CORNER_RADIUS, overflow: 'hidden' },
+  photo: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  screen: { borderRadius: RADIUS.tile, overflow: 'hidden' },
+  screenOutline: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: RADIUS.tile },
+  page: {
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.sm,
+    backgroundColor: LIGHT_COLORS.surface,
+    boxShadow: SHADOWS.control
+  }
+});
