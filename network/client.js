@@ -15,7 +15,8 @@ export function createClient(apiUrl) {
   const client = createAxios({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true }
+    responseType: 'json',
+    transitional: { clarifyTimeoutError: true, silentJSONParsing: false }
   });
 
   return async function sendRequest(config) {

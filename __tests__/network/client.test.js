@@ -1,6 +1,6 @@
 import { authorizeClient, createClient } from '../../network/client';
 import { uploadPhoto } from '../../network/photos';
-import { pushBatch } from '../../network/sync';
+import { pullPage, pushBatch } from '../../network/sync';
 import { failOffline, failWithTimeout, respondWithError, stubApi } from '../support/stubApi';
 
 const batch = { palettes: [], likes: [], photos: [] };
@@ -24,6 +24,12 @@ test.each([
   api['/sync/push'].mockImplementation(handler);
 
   await expect(pushBatch(sendRequest, batch)).rejects.toMatchObject({ kind });
+});
+
+test('a pull rejects a response that is not JSON', async () => {
+  api['/sync/pull'].mockReturnValue({ status: 200, data: '<html>' });
+
+  await expect(pullPage(sendRequest, null)).rejects.toMatchObject({ kind: 'server' });
 });
 
 test('a request times out after 10 seconds', async () => {

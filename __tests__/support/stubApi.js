@@ -8,7 +8,7 @@ export const EMPTY_PAGE = {
   hasMore: false
 };
 
-export function respondWithError(status, code, headers) {
+export function respondWithError(status, code, headers = {}) {
   return () => ({ status, headers, data: { error: { code, message: code } } });
 }
 
@@ -39,7 +39,7 @@ export function stubApi() {
   };
 
   axios.defaults.adapter = async (config) => {
-    const response = await handlers[config.url](config);
+    const response = { headers: {}, ...(await handlers[config.url](config)) };
     if (config.validateStatus(response.status)) return response;
     throw new AxiosError(`Status ${response.status}`, undefined, config, null, response);
   };

@@ -12,8 +12,13 @@ export default function CreditRow({ title, credit, license, url }) {
     <View style={styles.texts}>
       <Text variant="smallLabel">{title}</Text>
       <Text variant="caption" color="textSecondary">
-        {license ? `${credit} · ${license}` : credit}
+        {credit}
       </Text>
+      {license && (
+        <Text variant="section" color="textSecondary">
+          {t('guide.credits.license', { license })}
+        </Text>
+      )}
     </View>
   );
 

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { FONTS, SPACING } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { FONTS, SIZES, SPACING } from '../../constants/theme';
 import { showErrorToast } from '../../hooks/toast';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useContainer } from '../../hooks/useContainer';
 import { CODE_LENGTH, parseCode } from '../../libs/sync/signInInput';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
+import Text from '../common/Text';
 import TextField from '../common/TextField';
 import StepIntro from './StepIntro';
 
@@ -48,15 +49,21 @@ export default function CodeStep({ form }) {
         inputStyle={styles.input}
       />
       {form.formError && <Notice tone="error" message={form.formError} />}
-      <Button
-        isCompact
-        variant="secondary"
-        title={seconds > 0 ? t('sync.signIn.resendIn', { seconds }) : t('sync.signIn.resend')}
-        isBusy={form.runningAction === 'send'}
-        isDisabled={seconds > 0}
-        onPress={form.resendCode}
-        style={styles.resendButton}
-      />
+      <View style={styles.resend}>
+        {seconds > 0 ? (
+          <Text variant="small" color="textSecondary">
+            {t('sync.signIn.resendIn', { seconds })}
+          </Text>
+        ) : (
+          <Button
+            isCompact
+            variant="secondary"
+            title={t('sync.signIn.resend')}
+            isBusy={form.runningAction === 'send'}
+            onPress={form.resendCode}
+          />
+        )}
+      </View>
     </>
   );
 }
@@ -64,5 +71,5 @@ export default function CodeStep({ form }) {
 const styles = StyleSheet.create({
   field: { minHeight: 60, paddingLeft: SPACING.lg },
   input: { fontFamily: FONTS.monoSemibold, fontSize: 28, letterSpacing: SPACING.sm },
-  resendButton: { alignSelf: 'center' }
+  resend: { alignItems: 'center', justifyContent: 'center', minHeight: SIZES.touchTarget }
 });

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useAccountAction } from '../../hooks/useAccountAction';
 import Button from '../common/Button';
 import ConfirmSheet from '../common/ConfirmSheet';
@@ -23,30 +25,28 @@ export default function OwnerConflictStep({ conflict, onCancel }) {
     runAction('remove', conflict.removeRecords);
   }
 
-  const buttons = (
-    <>
-      <Button
-        title={t('sync.conflict.add')}
-        isBusy={runningAction === 'add'}
-        onPress={() => runAction('add', conflict.addRecords)}
-      />
-      <Button
-        variant="destructive"
-        title={t('sync.conflict.remove')}
-        isBusy={runningAction === 'remove'}
-        onPress={() => setIsConfirmingRemoval(true)}
-      />
-      <Button isCompact variant="plain" title={t('common.cancel')} onPress={onCancel} />
-    </>
-  );
   return (
-    <Screen title={t('sync.signIn.title')} onBack={onCancel} footer={buttons}>
+    <Screen title={t('sync.signIn.title')} onBack={onCancel}>
       <StepIntro
         title={t('sync.conflict.title')}
         message={t('sync.conflict.message', { previousEmail, email })}
       />
       {failure && <Notice tone="error" message={failure.message} />}
       <Notice tone={unsyncedCount > 0 ? 'warning' : 'info'} message={consequence} />
+      <View style={styles.buttons}>
+        <Button
+          title={t('sync.conflict.add')}
+          isBusy={runningAction === 'add'}
+          onPress={() => runAction('add', conflict.addRecords)}
+        />
+        <Button
+          variant="destructive"
+          title={t('sync.conflict.remove')}
+          isBusy={runningAction === 'remove'}
+          onPress={() => setIsConfirmingRemoval(true)}
+        />
+        <Button isCompact variant="plain" title={t('common.cancel')} onPress={onCancel} />
+      </View>
       <ConfirmSheet
         isVisible={isConfirmingRemoval}
         title={t('sync.conflict.confirmTitle')}
@@ -58,3 +58,7 @@ export default function OwnerConflictStep({ conflict, onCancel }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: SPACING.sm, marginTop: 'auto' }
+});

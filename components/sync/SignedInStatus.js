@@ -22,6 +22,8 @@ export default function SignedInStatus({ email }) {
   const sync = useSyncStore((state) => state);
   const now = useNow(CLOCK_INTERVAL_MS);
   const status = getSyncStatus(sync);
+  // The notice stays during a retry, so that the rows below it do not move.
+  const hasError = getSyncStatus({ ...sync, isSyncing: false }) === 'error';
 
   function getStatusLine() {
     if (status !== 'synced')
@@ -58,7 +60,7 @@ export default function SignedInStatus({ email }) {
         />
         <Button isCompact variant="secondary" title={t('sync.signOut')} onPress={signOut} />
       </View>
-      {status === 'error' && <Notice tone="warning" message={getErrorMessage()} />}
+      {hasError && <Notice tone="warning" message={getErrorMessage()} />}
     </>
   );
 }

@@ -10,7 +10,7 @@ export default function StepIntro({ title, message }) {
   return (
     <View style={styles.intro}>
       {!isShort && <FanIllustration hexes={FIXED_COLORS.brandFan} size={56} />}
-      {!(isShort && isLandscape) && (
+      {!isLandscape && (
         <Text role="heading" variant="title" style={styles.text}>
           {title}
         </Text>
