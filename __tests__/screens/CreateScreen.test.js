@@ -74,6 +74,17 @@ describe('Generate', () => {
 
     expect(getPreviewHexes()).toEqual(previousHexes);
   });
+
+  test('a color from insights selects the mode and the base of an open Create tab', async () => {
+    await renderCreate();
+    await pressTab('Manual');
+    await pressTab('Palette');
+    await pressButton('Harbor at Dusk, insights');
+
+    await pressButton('Generate from this color');
+
+    expect(screen.getByLabelText('Base color, #1E3A5F')).toBeOnTheScreen();
+  });
 });
 
 describe('Manual', () => {

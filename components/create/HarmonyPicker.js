@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HARMONIES } from '../../constants/palette';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { usePaneShape } from '../../hooks/usePaneShape';
@@ -10,57 +10,75 @@ import HarmonyIcon from './HarmonyIcon';
 
 const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
-export default function HarmonyPicker({ harmony, baseColor, onChange }) {
+function HarmonyTile({ harmony, baseColor, isSelected, onPress, style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow } = usePaneShape();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
-
+  const title = t(`editor.harmonies.${harmony}`);
+  const colorStyle = {
+    backgroundColor: colors.surface,
+    borderColor: isSelected ? colors.text : colors.surface
+  };
   return (
-    <View role="radiogroup" aria-label={t('editor.generate.harmony')} style={styles.grid}>
-      {HARMONIES.map((option) => {
-        const title = t(`editor.harmonies.${option}`);
-        const borderColor = option === harmony ? colors.text : colors.surface;
-        return (
-          <Touchable
-            key={option}
-            role="radio"
-            label={title}
-            aria-checked={option === harmony}
-            onPress={() => onChange(option)}
-            style={[
-              styles.tile,
-              hasLargeText && styles.wideTile,
-              { backgroundColor: colors.surface, borderColor }
-            ]}
-          >
-            <HarmonyIcon harmony={option} baseColor={baseColor} />
-            <Text
-              variant="smallLabel"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={isNarrow ? styles.narrowTitle : styles.title}
-            >
-              {title}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <Touchable
+      role="radio"
+      label={title}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, colorStyle, style]}
+    >
+      <HarmonyIcon harmony={harmony} baseColor={baseColor} />
+      <Text variant="smallLabel" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A grid of harmonies. On a small phone it is one scrolling row, to keep the preview in view. */
+export default function HarmonyPicker({ harmony, baseColor, onChange }) {
+  const { t } = useTranslation();
+  const { isShort, isLandscape } = usePaneShape();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
+  const isGrid = !isShort || isLandscape;
+  const gridTileStyle = hasLargeText ? styles.twoColumnTile : styles.threeColumnTile;
+
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={t('editor.generate.harmony')}
+      style={[styles.group, isGrid && styles.grid]}
+    >
+      {HARMONIES.map((option) => (
+        <HarmonyTile
+          key={option}
+          harmony={option}
+          baseColor={baseColor}
+          isSelected={option === harmony}
+          onPress={() => onChange(option)}
+          style={isGrid ? gridTileStyle : styles.rowTile}
+        />
+      ))}
     </View>
+  );
+  if (isGrid) return group;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      {group}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  group: { flexDirection: 'row', gap: SPACING.sm },
+  grid: { flexWrap: 'wrap' },
   tile: {
-    flexBasis: '30%',
-    flexGrow: 1,
     alignItems: 'center',
     paddingVertical: SPACING.xs,
     borderWidth: 2,
     borderRadius: RADIUS.strip
   },
-  wideTile: { flexBasis: '45%' },
-  title: { fontSize: 12 },
-  narrowTitle: { fontSize: 11, letterSpacing: -0.3 }
+  threeColumnTile: { flexBasis: '30%', flexGrow: 1 },
+  twoColumnTile: { flexBasis: '45%', flexGrow: 1 },
+  rowTile: { minWidth: 56, paddingHorizontal: 6 },
+  title: { fontSize: 12 }
 });

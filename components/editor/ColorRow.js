@@ -19,11 +19,11 @@ function getReadoutBounds(rowHeight) {
  * A full-width band of `hex`. Its readout is a button that takes the other props, and `children`
  * follow it. `padding` is `{ left, right }`.
  */
-export default function ColorRow({ hex, height, padding, children, ...buttonProps }) {
+export default function ColorRow({ hex, height, padding, style, children, ...buttonProps }) {
   const heightStyle = useAnimatedStyle(() => ({ height: withTiming(height, TIMING) }));
   return (
     <Animated.View style={[styles.row, { backgroundColor: hex }, heightStyle]}>
-      <Touchable style={[styles.readout, { paddingLeft: padding.left }]} {...buttonProps}>
+      <Touchable style={[styles.readout, { paddingLeft: padding.left }, style]} {...buttonProps}>
         {height >= MIN_READOUT_ROW_HEIGHT && <Readout hex={hex} {...getReadoutBounds(height)} />}
       </Touchable>
       <View style={[styles.controls, { paddingRight: padding.right }]}>{children}</View>

@@ -7,6 +7,7 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 import { useBarInsets } from '../../hooks/useBarInsets';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { usePalette } from '../../hooks/usePalette';
+import { usePaneShape } from '../../hooks/usePaneShape';
 import { usePaletteStore } from '../../hooks/useStores';
 import { useUntitledName } from '../../hooks/useUntitledName';
 import { usePane } from '../../hooks/useWindowLayout';
@@ -26,6 +27,7 @@ export default function EditorPane({ palette, editor }) {
   const { t } = useTranslation();
   const { goBack } = useAppNavigation();
   const { height } = usePane();
+  const { isLandscape } = usePaneShape();
   const { contentInsets } = useBarInsets();
   const storedPalette = usePalette(palette.id);
   const savePalette = usePaletteStore((state) => state.savePalette);
@@ -34,6 +36,7 @@ export default function EditorPane({ palette, editor }) {
   const closeSheet = () => setOpenSheet(null);
 
   const { draft } = editor;
+  const isPicking = editor.pickerRow !== null;
   const isChanged = !storedPalette || isDraftChanged(draft, storedPalette);
   useDraftGuard(isChanged);
   useBackHandler(useIsFocused(), () => (isChanged ? setOpenSheet('discard') : goBack()));
@@ -54,13 +57,15 @@ export default function EditorPane({ palette, editor }) {
         insets={contentInsets}
         rowPadding={rowPadding}
       />
-      <EditorTopBar
-        name={name}
-        onCancel={goBack}
-        onRename={() => setOpenSheet('rename')}
-        onSave={() => setOpenSheet('save')}
-      />
-      {editor.pickerRow === null && (
+      {!(isPicking && isLandscape) && (
+        <EditorTopBar
+          name={name}
+          onCancel={goBack}
+          onRename={() => setOpenSheet('rename')}
+          onSave={() => setOpenSheet('save')}
+        />
+      )}
+      {!isPicking && (
         <FloatingBar edge="bottom">
           <EditorTools editor={editor} />
         </FloatingBar>

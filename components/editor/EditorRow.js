@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { SHADOWS, SIZES, SPACING } from '../../constants/theme';
+import { usePaneShape } from '../../hooks/usePaneShape';
 import { getColorName } from '../../libs/color/colorName';
 import { getLabelColor } from '../../libs/color/contrast';
 import { describeColor } from '../../libs/color/describeColor';
@@ -19,6 +20,7 @@ const HANDLE_DRAG_DISTANCE = 1;
 
 function RowControls({ row, position, editor, listGesture, onRename }) {
   const { t } = useTranslation();
+  const { isNarrow } = usePaneShape();
   const color = getLabelColor(row.hex);
   const name = getColorName(row);
   return (
@@ -31,9 +33,9 @@ function RowControls({ row, position, editor, listGesture, onRename }) {
         <Text
           variant="smallLabel"
           color={color}
-          numberOfLines={1}
+          numberOfLines={isNarrow && name.includes(' ') ? 2 : 1}
           maxFontSizeMultiplier={1.3}
-          style={styles.name}
+          style={[styles.name, isNarrow && styles.narrowName]}
         >
           {name}
         </Text>
@@ -74,7 +76,9 @@ export default function EditorRow({
   const { t } = useTranslation();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
+  const { isLandscape } = usePaneShape();
   const position = index + 1;
+  const isSelected = editor.pickerRow === row;
 
   const moveActions = [
     { name: 'moveUp', label: t('editor.rows.moveUp') },
@@ -101,6 +105,7 @@ export default function EditorRow({
         delayLongPress={LONG_PRESS_DELAY_MS}
         onLongPress={startDrag}
         onPress={isDragged ? undefined : () => editor.openPicker(row.key)}
+        style={isSelected && isLandscape && styles.readoutBesidePicker}
       >
         {editor.pickerRow === null && (
           <RowControls
@@ -111,7 +116,7 @@ export default function EditorRow({
             onRename={onRename}
           />
         )}
-        {editor.pickerRow === row && (
+        {isSelected && (
           <Icon name="checkmark-circle" color={getLabelColor(row.hex)} style={styles.checkmark} />
         )}
       </ColorRow>
@@ -131,11 +136,14 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm
   },
   name: { flexShrink: 1 },
+  narrowName: { fontSize: 12, lineHeight: 15, textAlign: 'right' },
   handle: {
     alignItems: 'center',
     alignSelf: 'stretch',
     justifyContent: 'center',
     width: SIZES.touchTarget
   },
-  checkmark: { marginRight: SPACING.md }
+  // In landscape the picker covers the end of the row, so the checkmark follows the readout.
+  readoutBesidePicker: { flexGrow: 0 },
+  checkmark: { marginHorizontal: SPACING.md }
 });

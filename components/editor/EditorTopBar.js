@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
+import { usePaneShape } from '../../hooks/usePaneShape';
 import Button from '../common/Button';
 import FloatingBar from '../common/FloatingBar';
 import Icon from '../common/Icon';
@@ -9,6 +10,7 @@ import Touchable from '../common/Touchable';
 
 export default function EditorTopBar({ name, onCancel, onRename, onSave }) {
   const { t } = useTranslation();
+  const { isNarrow } = usePaneShape();
   return (
     <FloatingBar edge="top" style={styles.bar}>
       <Button isCompact variant="plain" title={t('common.cancel')} onPress={onCancel} />
@@ -17,7 +19,12 @@ export default function EditorTopBar({ name, onCancel, onRename, onSave }) {
         onPress={onRename}
         style={styles.nameButton}
       >
-        <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Text
+          variant={isNarrow ? 'smallHeadline' : 'headline'}
+          numberOfLines={isNarrow ? 2 : 1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
           {name}
         </Text>
         <Icon name="create-outline" size={16} color="textSecondary" />
@@ -38,5 +45,5 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingRight: SPACING.sm
   },
-  name: { flexShrink: 1 }
+  name: { flexShrink: 1, textAlign: 'center' }
 });

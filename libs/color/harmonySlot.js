@@ -6,6 +6,7 @@ const YELLOW_HUE = 95;
 const YELLOW_HUE_RADIUS = 85;
 const MAX_PARTNER_CHROMA = 0.21;
 const VIVID_CHROMA = 0.13;
+const OUT_OF_GAMUT_CHROMA = 0.4;
 
 // Each bound of a partner's lightness depends on its hue, within these ranges.
 const MIN_PARTNER_LIGHTNESS = { lowest: 0.47, highest: 0.86 };
@@ -26,12 +27,16 @@ function getMinPartnerLightness(hue) {
   return lowest + (highest - lowest) * getYellowness(hue);
 }
 
+function getMaxChroma(l, h) {
+  return reduceChromaToGamut({ l, c: OUT_OF_GAMUT_CHROMA, h }).c;
+}
+
 /** Returns the highest lightness at which sRGB still holds most of `chroma` at `hue`. */
 function findMaxPartnerLightness(chroma, hue) {
   const { lowest, highest } = MAX_PARTNER_LIGHTNESS;
   const c = Math.min(chroma * 0.9, VIVID_CHROMA);
   let l = highest;
-  while (l > lowest && reduceChromaToGamut({ l, c, h: hue }).c < c) l -= 0.01;
+  while (l > lowest && getMaxChroma(l, hue) < c) l -= 0.01;
   return l;
 }
 
@@ -46,7 +51,16 @@ export function createVariant(base, hueOffset, tone) {
 
 /** A partner has the lightness and chroma of `base`, as far as its own hue allows. */
 export function createPartner(base, hueOffset, lightnessOffset = 0) {
-  const slot = createSlot(base, hueOffset, base.l, Math.min(base.c, MAX_PARTNER_CHROMA));
-  const l = clamp(slot.l, getMinPartnerLightness(slot.h), findMaxPartnerLightness(slot.c, slot.h));
-  return { ...slot, l: Math.min(l + lightnessOffset, MAX_PARTNER_LIGHTNESS.highest) };
+  const hue = base.h + hueOffset;
+  const lightness = clamp(
+    base.l,
+    getMinPartnerLightness(hue),
+    findMaxPartnerLightness(base.c, hue)
+  );
+  const l = Math.min(lightness + lightnessOffset, MAX_PARTNER_LIGHTNESS.highest);
+  // The chroma of a soft coral is a fully saturated teal, so a partner also stays inside the gamut
+  // boundary when the base does. The square root keeps the partners of a muted base from graying.
+  const baseSaturation = Math.min(1, base.c / getMaxChroma(base.l, base.h));
+  const maxChroma = getMaxChroma(l, hue) * Math.sqrt(baseSaturation);
+  return createSlot(base, hueOffset, l, Math.min(base.c, maxChroma, MAX_PARTNER_CHROMA));
 }
