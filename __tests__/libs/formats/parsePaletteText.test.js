@@ -37,6 +37,10 @@ describe('lists', () => {
     expect(parseHexes(text)).toEqual(expected);
   });
 
+  test('keeps an rgb() color that is close to the hex value before it', () => {
+    expect(parseHexes('#1E3A5F rgb(31, 58, 95)')).toEqual(['#1E3A5F', '#1F3A5F']);
+  });
+
   test('keeps the repeated colors of a list', () => {
     expect(parseHexes('#808080\n#808080')).toEqual(['#808080', '#808080']);
   });
@@ -88,6 +92,7 @@ test.each([
   ['a line comment', '#1E3A5F // was #FF0000\n#3F7C85'],
   ['an XML comment', '#1E3A5F <!-- #FF0000 --> #3F7C85'],
   ['a hash comment', '# old: ff0000\n1E3A5F # was 00ff00\n3F7C85'],
+  ['a header comment', '#Description: based on ff0000\n1E3A5F\n3F7C85'],
   ['a Paint.NET comment', ';paint.net Palette File\n;FFFF0000\nFF1E3A5F ; FF00FF00\nFF3F7C85']
 ])('ignores the colors in %s', (_, text) => {
   expect(parseHexes(text)).toEqual(NAVY_AND_TEAL);

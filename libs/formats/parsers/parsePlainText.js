@@ -18,6 +18,10 @@ const MAX_SHORT_HEX_LIST_LENGTH = MAX_IMPORT_COLOR_COUNT * 10;
 function isRestatement(token, previousToken) {
   if (!token.hex || !previousToken?.hex || token.notation === previousToken.notation) return false;
   if (!token.isFunction && !previousToken.isFunction) return false;
+  const isExact = [token, previousToken].every(
+    ({ isFunction, notation }) => !isFunction || notation.startsWith('rgb')
+  );
+  if (isExact) return token.hex === previousToken.hex;
   const deltaE = getDeltaE(convertHexToOklab(token.hex), convertHexToOklab(previousToken.hex));
   return deltaE < MAX_RESTATEMENT_DELTA_E;
 }

@@ -3,7 +3,8 @@ const ADDRESS_OR_COMMENT =
   /(:\/\/\S*|url\(\/\/)|\/\*(?!\.)[^]*?(?:\*\/|$)|<!--[^]*?(?:-->|$)|\/\/.*/g;
 // "# 1E3A5F" is a color typed with a space, when nothing but a separator follows it.
 const SPACED_HEX = /# ([a-f\d]{6})(?= *(?:$|[,;#]))/gim;
-const HASH_COMMENT = /(?:^| )#+ .*/gm;
+// "# note", or a header such as "#Description: note".
+const HASH_COMMENT = /(?:^| )#+ .*|^#(?![a-f]+\b)[a-z ]{1,30}: .*/gim;
 const SEMICOLON_COMMENT_LINE = /^[ \t]*;.*/gm;
 // In a Paint.NET file, which starts with a comment, a semicolon is never a separator.
 const SEMICOLON_COMMENT = /;.*/g;
