@@ -10,8 +10,9 @@ import ColorsTab from '../components/insights/ColorsTab';
 import PreviewTab from '../components/insights/PreviewTab';
 import { ROUTES } from '../constants/routes';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { usePalette } from '../hooks/usePalette';
+import { useCanvasPalette, usePalette } from '../hooks/usePalette';
 import { usePaneShape } from '../hooks/usePaneShape';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { listNamedColors } from '../libs/insights/listNamedColors';
 import { replaceHexes } from '../libs/insights/replaceHexes';
 
@@ -84,7 +85,10 @@ function PaletteInsights({ palette }) {
 export default function InsightsScreen({ route }) {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
-  const palette = usePalette(route.params.paletteId);
+  const routePalette = usePalette(route.params.paletteId);
+  const canvasPalette = useCanvasPalette();
+  // In split view the canvas is beside this screen, and the user can page through it.
+  const palette = useWindowLayout().isSplit ? canvasPalette : routePalette;
   if (palette) return <PaletteInsights palette={palette} />;
 
   return (

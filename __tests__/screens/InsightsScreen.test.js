@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { isSeparated } from '../../libs/insights/similarPairs';
 import { createDraft, TEN_HEXES } from '../support/drafts';
-import { pressButton, pressByRole, pressTab, renderApp } from '../support/renderApp';
+import {
+  pressButton,
+  pressByRole,
+  pressTab,
+  renderApp,
+  resizeWindow,
+  TABLET_SIZE
+} from '../support/renderApp';
 
 const REPAIR_BUTTON = 'Make colors easier to tell apart';
 const BRICK = { hex: '#C8553D', name: 'Brick' };
@@ -59,6 +66,12 @@ describe('Colors', () => {
     await renderInsights({ colors: [BRICK, MOSS] });
     await pressButton('Generate from this color');
     expect(await screen.findByRole('button', { name: /Base color.*#C8553D/ })).toBeOnTheScreen();
+  });
+
+  test('opens Photo mode for a photo palette', async () => {
+    await renderInsights({ kind: 'photo', photoId: '0b9f6c1e-52d4-4a7b-9c3e-1f2a3b4c5d6e' });
+    await pressButton('Open the source photo');
+    expect(await screen.findByRole('tab', { name: 'Photo' })).toBeSelected();
   });
 
   test('sets the layout', async () => {
@@ -119,6 +132,13 @@ test('Shuffle gives the three previews another background', async () => {
   await renderInsights({ hexes: ['#000000', '#FFFFFF'] }, 'Preview');
   await pressButton('Shuffle');
   expect(screen.getAllByLabelText(/with black text on white$/)).toHaveLength(3);
+});
+
+test('follows the canvas in split view', async () => {
+  const { container } = await renderInsights({ colors: [BRICK, MOSS] });
+  await resizeWindow(TABLET_SIZE);
+  await act(async () => container.canvasStore.getState().selectNextPalette());
+  expect(screen.getByRole('heading', { name: 'Harbor at Dusk' })).toBeOnTheScreen();
 });
 
 test('says so when the palette is deleted while it is open', async () => {
