@@ -14,7 +14,7 @@ function resolveResponse(declaration = contract.components.responses.Failure) {
   return sharedName ? contract.components.responses[sharedName] : declaration;
 }
 
-/** Throws unless openapi.yaml declares the status, content type and body of a supertest response. */
+/** Throws unless openapi.yaml declares the status, content type and body of the response. */
 export function assertMatchesContract({ request, status, type, body }) {
   const label = `${request.method} ${request.url} ${status}`;
   const declaration = findResponses(request.method, request.url)[status];
