@@ -3,6 +3,7 @@ import { createDraft } from '../support/drafts';
 import { openExportSheet, renderExportSheet, waitForSharedFile } from '../support/exportSheet';
 import { readPdfPages } from '../support/readPdf';
 import {
+  TABLET_SIZE,
   advanceTimers,
   flushUpdates,
   pressButton,
@@ -129,6 +130,20 @@ describe('selection', () => {
 
     expect(screen.getByText('200 pages')).toBeOnTheScreen();
     expect(await screen.findByText('A PDF holds up to 200 palettes')).toBeOnTheScreen();
+  });
+
+  test('gains the palette that the canvas exports in split view', async () => {
+    const { container, palettes } = await renderExportSheet({
+      palettes: [createDraft({ name: 'Client A' }), createDraft({ name: 'Client B' })],
+      windowSize: TABLET_SIZE
+    });
+    await pressButton('PDF');
+    act(() => container.canvasStore.getState().selectPalette(palettes[1].id));
+    await pressButton('Export');
+
+    await pressButton('PDF');
+
+    expect(screen.getByText('2 pages')).toBeOnTheScreen();
   });
 
   test('drops a palette that is deleted', async () => {

@@ -1,11 +1,13 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { usePaneShape } from '../../hooks/usePaneShape';
 import Card from '../common/Card';
 import ColorStrip from '../common/ColorStrip';
 import Text from '../common/Text';
 
 /** Code scrolls sideways to keep its lines. `isWrapped` suits a single long line, such as a link. */
 export default function CodePreview({ palette, code, isWrapped }) {
+  const { isShort } = usePaneShape();
   const text = (
     <Text selectable variant="rgb" style={styles.code}>
       {code}
@@ -15,7 +17,7 @@ export default function CodePreview({ palette, code, isWrapped }) {
     <Card style={styles.card}>
       <ColorStrip
         hexes={palette.colors.map((color) => color.hex)}
-        height={44}
+        height={isShort ? 16 : 44}
         radius={SPACING.md}
         style={styles.strip}
       />

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginVertical: -SPACING.xs,
+    marginTop: -SPACING.sm,
     paddingLeft: OPTION_INDENT
   },
   optionTitle: { flex: 1 }

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
@@ -13,6 +14,11 @@ export default function PdfPaletteList({ selection }) {
   const pagePadding = usePagePadding();
   const { scope, query, listedPalettes, selectedPalettes, togglePalette } = selection;
   const pageNumbersById = new Map(selectedPalettes.map(({ id }, index) => [id, index + 1]));
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function showAllPalettes() {
     selection.setQuery('');
@@ -21,6 +27,7 @@ export default function PdfPaletteList({ selection }) {
 
   return (
     <FlashList
+      ref={listRef}
       data={listedPalettes}
       keyExtractor={(palette) => palette.id}
       renderItem={({ item }) => (

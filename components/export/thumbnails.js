@@ -1,5 +1,5 @@
 import { Dimensions, Image, StyleSheet, View } from 'react-native';
-import { FONTS, LIGHT_COLORS, RADIUS, SHADOWS, SPACING } from '../../constants/theme';
+import { FONTS, LIGHT_COLORS, SHADOWS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { getLabelColor } from '../../libs/color/contrast';
 import ColorStrip from '../common/ColorStrip';
@@ -92,8 +92,8 @@ const styles = StyleSheet.create({
   hexLabel: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.sm },
   photoPoster: { borderRadius: CORNER_RADIUS, overflow: 'hidden' },
   photo: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  screen: { borderRadius: RADIUS.tile, overflow: 'hidden' },
-  screenOutline: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: RADIUS.tile },
+  screen: { borderRadius: CORNER_RADIUS, overflow: 'hidden' },
+  screenOutline: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: CORNER_RADIUS },
   page: {
     justifyContent: 'center',
     gap: 2,
