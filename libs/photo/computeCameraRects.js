@@ -42,8 +42,12 @@ function splitIntoColumns(rect) {
 export function computeCameraRects(windowLayout) {
   const { hasHinge, fullPane, listPane, canvasPane } = windowLayout;
   if (hasHinge) {
-    const viewfinder = getSafeRect(canvasPane, windowLayout);
-    return { ...splitIntoRows(getSafeRect(listPane, windowLayout)), viewfinder };
+    const rows = splitIntoRows(getSafeRect(listPane, windowLayout));
+    return {
+      ...rows,
+      controls: rows.viewfinder,
+      viewfinder: getSafeRect(canvasPane, windowLayout)
+    };
   }
   const rect = getSafeRect(fullPane, windowLayout);
   return fullPane.width > fullPane.height ? splitIntoColumns(rect) : splitIntoRows(rect);

@@ -3,11 +3,16 @@ import { convertHexToOklab, convertOklabToHex } from '../color/oklab';
 import { fillDistinctColors } from './distinctColors';
 import { findStandout } from './findStandout';
 import { createHistogram } from './histogram';
-import { clusterBins } from './kMeans';
+import { clusterBins, excludeColor, extendClusters, listCenters } from './kMeans';
 import { PhotoError } from './PhotoError';
 
-function listCenters(clusters) {
-  return clusters.map((cluster) => cluster.center);
+function findColors(bins, colorCount) {
+  const clusters = clusterBins(bins, colorCount - 1);
+  const standout = findStandout(bins, clusters);
+  if (!standout) return listCenters(extendClusters(bins, clusters, colorCount));
+
+  // The standout's pixels would tint their cluster with a color that is not in the photo.
+  return [...listCenters(clusters.map((cluster) => excludeColor(cluster, standout))), standout];
 }
 
 /**
@@ -21,13 +26,8 @@ export function extractColors({ data }, colorCount) {
     throw new PhotoError('transparent', `The image has no pixel with alpha >= ${MIN_ALPHA}`);
   }
 
-  const clusters = clusterBins(bins, colorCount - 1);
-  const standout = findStandout(bins, clusters);
-  const colors = standout
-    ? [...listCenters(clusters), standout]
-    : listCenters(clusterBins(bins, colorCount, clusters));
-
-  return fillDistinctColors(colors.map(convertOklabToHex), colorCount).sort(
+  const hexes = findColors(bins, colorCount).map(convertOklabToHex);
+  return fillDistinctColors(hexes, colorCount).sort(
     (first, second) => convertHexToOklab(first).l - convertHexToOklab(second).l
   );
 }

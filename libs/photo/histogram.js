@@ -4,6 +4,8 @@ import { packPixels } from './packPixels';
 
 // A bin's key is the high 4 bits of red, green and blue.
 const KEY_COUNT = 4096;
+// The pixels of a bin are so alike that this many, evenly spaced, give its mean within about 1/255.
+const MAX_AVERAGED_COUNT = 24;
 
 function convertChannelsToOklab(red, green, blue) {
   return convertLinearRgbToOklab({
@@ -15,19 +17,21 @@ function convertChannelsToOklab(red, green, blue) {
 
 function createBin(pixels) {
   const pixelCount = pixels.length;
+  const stride = Math.ceil(pixelCount / MAX_AVERAGED_COUNT);
+  const averagedCount = Math.ceil(pixelCount / stride);
   let redSum = 0;
   let greenSum = 0;
   let blueSum = 0;
-  for (let index = 0; index < pixelCount; index += 1) {
+  for (let index = 0; index < pixelCount; index += stride) {
     const pixel = pixels[index];
     redSum += pixel & 255;
     greenSum += (pixel >> 8) & 255;
     blueSum += (pixel >> 16) & 255;
   }
   const { l, a, b } = convertChannelsToOklab(
-    Math.round(redSum / pixelCount),
-    Math.round(greenSum / pixelCount),
-    Math.round(blueSum / pixelCount)
+    Math.round(redSum / averagedCount),
+    Math.round(greenSum / averagedCount),
+    Math.round(blueSum / averagedCount)
   );
   return { l, a, b, pixelCount, pixels };
 }

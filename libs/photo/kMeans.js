@@ -23,6 +23,10 @@ function createClusters(binGroups) {
   return binGroups.filter((bins) => bins.length > 0).map(createCluster);
 }
 
+export function listCenters(clusters) {
+  return clusters.map((cluster) => cluster.center);
+}
+
 /** Returns the axis along which `cluster` has the largest sum of squared errors, and that sum. */
 function measureSpread(cluster) {
   const { bins, center } = cluster;
@@ -58,8 +62,7 @@ function splitClusters(clusters, clusterCount) {
 }
 
 /** One iteration of Lloyd's algorithm. The distance is inlined because Hermes has no JIT compiler. */
-function reassignBins(bins, clusters) {
-  const centers = clusters.map((cluster) => cluster.center);
+function reassignBins(bins, centers) {
   const centerCount = centers.length;
   const binGroups = centers.map(() => []);
   for (let binIndex = 0; binIndex < bins.length; binIndex += 1) {
@@ -85,14 +88,24 @@ function reassignBins(bins, clusters) {
   return createClusters(binGroups);
 }
 
-/**
- * Returns at most `clusterCount` clusters. The seeds come from splitting `initialClusters`, not from
- * random choice, so the result is deterministic.
- */
-export function clusterBins(bins, clusterCount, initialClusters = [createCluster(bins)]) {
-  let clusters = splitClusters(initialClusters, clusterCount);
+/** Returns at most `clusterCount` clusters. Nothing is random, so the result is deterministic. */
+export function clusterBins(bins, clusterCount) {
+  let clusters = splitClusters([createCluster(bins)], clusterCount);
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
-    clusters = reassignBins(bins, clusters);
+    clusters = reassignBins(bins, listCenters(clusters));
   }
   return clusters;
+}
+
+/** Extends the result of clusterBins to `clusterCount` clusters, for less than a second run costs. */
+export function extendClusters(bins, clusters, clusterCount) {
+  return reassignBins(bins, listCenters(splitClusters(clusters, clusterCount)));
+}
+
+/**
+ * Returns `cluster` without the bins that are nearer to `color` than to its center. Its center only
+ * moves away from `color`.
+ */
+export function excludeColor(cluster, color) {
+  return reassignBins(cluster.bins, [cluster.center, color])[0];
 }

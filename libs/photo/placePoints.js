@@ -9,6 +9,7 @@ const MARKER_FRACTION = 0.12;
 // windows that match equally well.
 const EDGE_PENALTY = 3;
 const OVERLAP_PENALTY = 6;
+const MAX_COMPARED_TIE_COUNT = 500;
 
 /** Returns a penalty per pixel for a marker that would cross the edge or cover one of `points`. */
 function computePenalties({ width, height }, points) {
@@ -62,7 +63,12 @@ function convertIndexToPoint({ width, height }, index) {
 }
 
 /** Selects the middle of a flat area, in which every window ties. */
-function findCentralPoint(points) {
+function findCentralPoint(image, pixelIndexes) {
+  const stride = Math.ceil(pixelIndexes.length / MAX_COMPARED_TIE_COUNT);
+  const points = [];
+  for (let index = 0; index < pixelIndexes.length; index += stride) {
+    points.push(convertIndexToPoint(image, pixelIndexes[index]));
+  }
   const meanX = points.reduce((sum, point) => sum + point.x, 0) / points.length;
   const meanY = points.reduce((sum, point) => sum + point.y, 0) / points.length;
   return findMaximum(points, ({ x, y }) => -Math.hypot(x - meanX, y - meanY));
@@ -77,10 +83,7 @@ export function placePoints(windowAverages, hexes, existingPoints = []) {
   const points = [];
   for (const hex of hexes) {
     const penalties = computePenalties(windowAverages, [...existingPoints, ...points]);
-    const candidates = findBestWindows(windowAverages, hex, penalties).map((index) =>
-      convertIndexToPoint(windowAverages, index)
-    );
-    points.push(findCentralPoint(candidates));
+    points.push(findCentralPoint(windowAverages, findBestWindows(windowAverages, hex, penalties)));
   }
   return points;
 }
