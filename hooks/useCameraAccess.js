@@ -1,14 +1,6 @@
-import { Camera } from 'expo-camera';
-import { useEffect, useState } from 'react';
+import { useCameraPermissions } from 'expo-camera';
+import { useEffect } from 'react';
 import { useIsAppActive } from './useIsAppActive';
-
-async function readAccess(getPermission) {
-  try {
-    return (await getPermission()).granted ? 'granted' : 'denied';
-  } catch {
-    return 'denied';
-  }
-}
 
 /**
  * Returns 'pending', 'granted' or 'denied'. It requests the permission on mount, and reads it again,
@@ -16,16 +8,13 @@ async function readAccess(getPermission) {
  */
 export function useCameraAccess() {
   const isAppActive = useIsAppActive();
-  const [access, setAccess] = useState('pending');
-  const isAnswered = access !== 'pending';
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+  const isAnswered = Boolean(permission);
 
   useEffect(() => {
-    readAccess(Camera.requestCameraPermissionsAsync).then(setAccess);
-  }, []);
+    if (isAppActive && isAnswered) refreshPermission();
+  }, [isAppActive, isAnswered, refreshPermission]);
 
-  useEffect(() => {
-    if (isAppActive && isAnswered) readAccess(Camera.getCameraPermissionsAsync).then(setAccess);
-  }, [isAppActive, isAnswered]);
-
-  return access;
+  if (!isAnswered) return 'pending';
+  return permission.granted ? 'granted' : 'denied';
 }

@@ -2,11 +2,11 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoError } from '../libs/photo/PhotoError';
 import { convertSamplesToDraft } from '../libs/photo/samples';
-import { showErrorToast } from './toast';
+import { showErrorToast, showToast } from './toast';
 import { useContainer } from './useContainer';
 import { usePalette } from './usePalette';
 
-function namesPhoto(request) {
+function isPhotoRequest(request) {
   return Boolean(request?.photoUri || request?.paletteId);
 }
 
@@ -19,19 +19,28 @@ export function usePhotoDraft(request) {
   const { photos, paletteStore } = useContainer();
   const [draft, setDraft] = useState(null);
   const [errorCode, setErrorCode] = useState(null);
-  const [pendingRequest, setPendingRequest] = useState(namesPhoto(request) ? request : null);
+  const [pendingRequest, setPendingRequest] = useState(isPhotoRequest(request) ? request : null);
   const reopenedPalette = usePalette(draft?.paletteId);
 
   const [handledRequest, setHandledRequest] = useState(request);
   if (request !== handledRequest) {
     setHandledRequest(request);
-    if (namesPhoto(request)) setPendingRequest(request);
+    if (isPhotoRequest(request)) setPendingRequest(request);
   }
 
   const loadDraft = useEffectEvent(async ({ photoUri, paletteId }) => {
     if (photoUri) return { ...(await photos.openPhoto(photoUri)), hasChanges: true };
     const palette = paletteStore.getState().palettesById.get(paletteId);
     return { ...(await photos.reopenPalette(palette)), paletteId, hasChanges: false };
+  });
+
+  const replaceDraft = useEffectEvent((loadedDraft) => {
+    setDraft(loadedDraft);
+    // A palette is reopened from another screen, where the user cannot see the unsaved draft.
+    if (loadedDraft.paletteId && draft?.hasChanges) {
+      const action = { label: t('common.undo'), onPress: () => setDraft(draft) };
+      showToast({ message: t('photo.draftReplaced'), action });
+    }
   });
 
   // A photo that fails to load leaves an open draft in place.
@@ -45,7 +54,7 @@ export function usePhotoDraft(request) {
     if (!pendingRequest) return undefined;
     let isCurrent = true;
     loadDraft(pendingRequest)
-      .then((loadedDraft) => isCurrent && setDraft(loadedDraft))
+      .then((loadedDraft) => isCurrent && replaceDraft(loadedDraft))
       .catch((error) => isCurrent && reportLoadError(error))
       .finally(() => isCurrent && setPendingRequest(null));
     return () => {

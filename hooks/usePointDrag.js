@@ -14,7 +14,8 @@ const MIN_DRAG_DISTANCE = 3;
  */
 export function usePointDrag({ point, width, height, onMove }) {
   const position = useSharedValue(point);
-  const startPosition = useSharedValue(point);
+  // A pan's own translation starts at activation, which would leave the marker behind the finger.
+  const touchStart = useSharedValue(null);
   const [isDragging, setIsDragging] = useState(false);
 
   useEffect(() => {
@@ -29,18 +30,19 @@ export function usePointDrag({ point, width, height, onMove }) {
 
     return Gesture.Pan()
       .minDistance(MIN_DRAG_DISTANCE)
-      .onStart(() => {
-        startPosition.set(position.get());
-        scheduleOnRN(setIsDragging, true);
+      .onBegin(({ absoluteX, absoluteY }) => {
+        touchStart.set({ x: absoluteX, y: absoluteY, point: position.get() });
       })
-      .onUpdate(({ translationX, translationY }) => {
-        const offset = { x: translationX / width, y: translationY / height };
-        const nextPoint = offsetPoint(startPosition.get(), offset);
+      .onStart(() => scheduleOnRN(setIsDragging, true))
+      .onUpdate(({ absoluteX, absoluteY }) => {
+        const start = touchStart.get();
+        const offset = { x: (absoluteX - start.x) / width, y: (absoluteY - start.y) / height };
+        const nextPoint = offsetPoint(start.point, offset);
         position.set(nextPoint);
         scheduleOnRN(onMove, nextPoint);
       })
       .onEnd(() => scheduleOnRN(finishDrag));
-  }, [width, height, onMove, position, startPosition]);
+  }, [width, height, onMove, position, touchStart]);
 
   return { gesture, position, isDragging };
 }

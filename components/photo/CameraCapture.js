@@ -36,7 +36,7 @@ export default function CameraCapture({ hasAccess, onCapture, onError, onOpenLib
     <>
       <CameraButton icon="close" label={t('photo.camera.close')} onPress={onClose} />
       <Text
-        variant="caption"
+        variant="smallLabel"
         color={DARK_COLORS.text}
         maxFontSizeMultiplier={1.4}
         style={styles.hint}

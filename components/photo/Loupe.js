@@ -86,6 +86,12 @@ const styles = StyleSheet.create({
   },
   photo: { position: 'absolute', left: FOCUS.x, top: FOCUS.y },
   window: { position: 'absolute', borderWidth: 1.5, borderRadius: SPACING.xs },
-  readout: { alignItems: 'center', height: READOUT_HEIGHT, paddingTop: 3 },
+  readout: {
+    alignItems: 'center',
+    height: READOUT_HEIGHT,
+    paddingTop: 1,
+    borderTopWidth: 2,
+    borderColor: FIXED_COLORS.white
+  },
   hex: { fontSize: 13 }
 });

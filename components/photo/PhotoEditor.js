@@ -11,7 +11,7 @@ import PhotoFrame from './PhotoFrame';
 import SampleStrip from './SampleStrip';
 
 // Leaves room for the loupe around a panorama.
-const MIN_WIDE_FRAME_HEIGHT = 200;
+const MIN_WIDE_FRAME_HEIGHT = 160;
 
 export default function PhotoEditor({ draft: { photo, samples }, onUpdateSamples, ...actions }) {
   const { isLandscape } = usePaneShape();

@@ -16,7 +16,7 @@ function drawHarbor({ width, height }) {
     context.fill(new Path2D(pathData));
   }
 
-  fillGradient(0, horizon, ['#3B4A7A', '#B9728A', '#F2A65A', '#F8DDA8']);
+  fillGradient(0, horizon, ['#3B4A7A', '#8E93B5', '#F2BC7E', '#F8DDA8']);
   context.fillStyle = '#FFF3D6';
   context.arc(width * 0.68, horizon - 14 * unit, 9 * unit, 0, 2 * Math.PI);
   context.fill();

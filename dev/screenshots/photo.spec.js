@@ -22,13 +22,15 @@ test('photo', async ({ page }) => {
 
   await getSamplePoints(page).nth(3).hover();
   await page.mouse.down();
-  const target = await getPagePoint(page.getByLabel('Your photo'), { x: 0.6, y: 0.52 });
+  const target = await getPagePoint(page.getByLabel('Your photo'), { x: 0.16, y: 0.63 });
   await page.mouse.move(target.x, target.y, { steps: 30 });
   await saveScreenshot(page, 'photo-drag');
   await page.mouse.up();
 
   await choosePhoto(page, await drawPhoto(page, { width: 900, height: 1200 }), 'image/jpeg');
-  await page.getByRole('progressbar').waitFor();
+  await page.waitForFunction(() =>
+    [...document.images].some((image) => image.naturalHeight === 1200)
+  );
   for (let count = 5; count < 8; count += 1) await pressButton(page, 'More colors');
   await saveScreenshot(page, 'photo-eight-colors');
 });

@@ -24,13 +24,17 @@ export async function getPagePoint(locator, { x, y } = { x: 0.5, y: 0.5 }) {
   return { x: box.x + box.width * x, y: box.y + box.height * y };
 }
 
-/** Saves a photo palette named `name` through the Create screen. */
-export async function createPhotoPalette(page, name) {
-  await openPhotoMode(page);
-  await choosePhoto(page, encodePng(createGrayImageWithRedArea(4)));
+export async function savePhotoPalette(page, name) {
   await pressButton(page, 'Save');
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('textbox').fill(name);
   await pressButton(sheet, 'Save');
   await sheet.waitFor({ state: 'detached' });
+}
+
+/** Saves a photo palette named `name` through the Create screen. */
+export async function createPhotoPalette(page, name) {
+  await openPhotoMode(page);
+  await choosePhoto(page, encodePng(createGrayImageWithRedArea(4)));
+  await savePhotoPalette(page, name);
 }
