@@ -42,7 +42,7 @@ function describeLibrary(packageName) {
   return {
     title: packageName,
     credit: copyright || `By ${author}`,
-    license: CHOSEN_LICENSES[packageName] ?? manifest.license.replace(' AND OFL-1.1', '')
+    license: CHOSEN_LICENSES[packageName] ?? manifest.license.replace(/[()]/g, '')
   };
 }
 
@@ -58,11 +58,10 @@ function mergeLibraries(libraries) {
   return [...librariesByNotice.values()];
 }
 
-/** Returns the terms of the Open Font License with one line per paragraph. */
-function readFontLicense() {
-  const text = readPackageFile(FONT_PACKAGES.Inter, 'LICENSE_FONT');
-  return text
-    .slice(text.indexOf('SIL OPEN FONT LICENSE Version'))
+/** Returns the part of a package's file that `pattern` matches, with one line per paragraph. */
+function readLicenseTerms(packageName, fileName, pattern) {
+  const [terms] = readPackageFile(packageName, fileName).match(pattern);
+  return terms
     .replace(/-{5,}/g, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
@@ -78,7 +77,10 @@ async function writeCredits() {
     })),
     icons: ICONS,
     libraries: mergeLibraries(Object.keys(dependencies).map(describeLibrary)),
-    licenseNotices: { 'OFL-1.1': readFontLicense() }
+    licenseNotices: {
+      'OFL-1.1': readLicenseTerms(FONT_PACKAGES.Inter, 'LICENSE_FONT', /SIL OPEN FONT LICENSE.*/s),
+      Zlib: readLicenseTerms('pako', 'lib/zlib/README', /This software is.*source distribution\./s)
+    }
   };
   const options = { ...(await prettier.resolveConfig(OUTPUT_PATH)), filepath: OUTPUT_PATH };
   fs.writeFileSync(OUTPUT_PATH, await prettier.format(JSON.stringify(credits), options));

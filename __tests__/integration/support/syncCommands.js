@@ -106,7 +106,13 @@ export const ACCOUNT_COMMANDS = {
   async deleteAccount({ device, model }) {
     const { user, deleteAccount } = device.getState();
     if (!user) return;
-    await deleteAccount();
-    model.recordAccountDeletion(user.email);
+    try {
+      await deleteAccount();
+      model.recordAccountDeletion(user.email);
+    } catch (error) {
+      if (error.kind !== 'unauthorized') throw error;
+      // Another device deleted the account first.
+      await syncDevice({ device, model });
+    }
   }
 };
