@@ -21,11 +21,17 @@ export function useAccountAction() {
     isRunningRef.current = true;
     setRunningAction(name);
     setFailure(null);
-    const nextFailure = await action().then(() => null, describeFailure);
-    isRunningRef.current = false;
-    setRunningAction(null);
-    setFailure(nextFailure);
-    return nextFailure;
+    try {
+      await action();
+      return null;
+    } catch (error) {
+      const nextFailure = describeFailure(error);
+      setFailure(nextFailure);
+      return nextFailure;
+    } finally {
+      isRunningRef.current = false;
+      setRunningAction(null);
+    }
   }
 
   return { runningAction, failure, runAction, clearFailure: () => setFailure(null) };

@@ -90,10 +90,15 @@ describe('signed in, with one pending palette', () => {
     expect(await listAccountNames(email)).toEqual(['Pending', 'Before sign-in']);
   });
 
-  test('deleting the account empties the server and keeps the local records', async () => {
+  test('deleting the account empties the server', async () => {
     await phone.getState().deleteAccount();
 
     expect(await listAccountNames(email)).toEqual([]);
+  });
+
+  test('deleting the account keeps the local records', async () => {
+    await phone.getState().deleteAccount();
+
     expect(await phone.listNames()).toEqual(['Pending', 'Before sign-in']);
   });
 
@@ -161,11 +166,17 @@ describe('signed in, with one pending palette', () => {
       expect(await listAccountNames(email)).toEqual(['Before sign-in']);
     });
 
-    test('removing empties the device and sends no record', async () => {
+    test('removing empties the device', async () => {
       await conflict.removeRecords();
       await phone.syncNow();
 
       expect(await phone.listNames()).toEqual([]);
+    });
+
+    test('removing sends no record to the new account', async () => {
+      await conflict.removeRecords();
+      await phone.syncNow();
+
       expect(await listAccountNames(otherEmail)).toEqual([]);
     });
 

@@ -89,13 +89,20 @@ describe('signed in', () => {
     expect(screen.getByText('From the tablet')).toBeOnTheScreen();
   });
 
-  test('a full account is reported and still receives remote palettes', async () => {
+  test('a full account is reported', async () => {
+    api['/sync/push'].mockImplementation(respondWithError(403, 'quota_exceeded'));
+
+    await savePaletteAndWait();
+
+    expect(screen.getByText(/Your account is full/)).toBeOnTheScreen();
+  });
+
+  test('a full account still receives remote palettes', async () => {
     api['/sync/push'].mockImplementation(respondWithError(403, 'quota_exceeded'));
     api['/sync/pull'].mockReturnValueOnce({ status: 200, data: remotePage });
 
     await savePaletteAndWait();
 
-    expect(screen.getByText(/Your account is full/)).toBeOnTheScreen();
     expect(container.paletteStore.getState().userPalettes).toHaveLength(2);
   });
 

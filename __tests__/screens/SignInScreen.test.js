@@ -166,6 +166,15 @@ describe('a different email', () => {
     expect(api['/sync/push']).not.toHaveBeenCalled();
   });
 
+  test('Cancel after a failed Add revokes the new token', async () => {
+    jest.spyOn(services.secureStorage, 'setItem').mockRejectedValue(new Error('Locked'));
+    await pressButton('Add to the new account');
+
+    await pressButton('Cancel');
+
+    expect(api['/auth/session']).toHaveBeenCalledTimes(1);
+  });
+
   test('Cancel revokes the new token and keeps the palettes', async () => {
     await pressButton('Cancel');
 

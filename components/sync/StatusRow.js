@@ -20,7 +20,7 @@ export default function StatusRow({ icon, tone = 'neutral', title, subtitle }) {
         <Icon name={icon} color={color} />
       </View>
       <View style={styles.texts}>
-        <Text aria-live="polite" variant="headline">
+        <Text accessibilityLiveRegion="polite" variant="headline">
           {title}
         </Text>
         {subtitle && (

@@ -29,9 +29,14 @@ export function createAccounts({ sendRequest, sync, repositories, photoFiles, on
     const { pendingChanges, rejectedChanges } = await syncRepository.countChanges();
     let hasChosen = false;
 
-    function applyChoice(action) {
+    async function applyChoice(action) {
       hasChosen = true;
-      return action(session);
+      try {
+        await action(session);
+      } catch (error) {
+        hasChosen = false;
+        throw error;
+      }
     }
 
     return {

@@ -10,6 +10,11 @@ const PER_PHOTO_FAILURES = [
 ];
 
 async function uploadFile({ sendRequest, photoRepository, photoFiles }, photo) {
+  if ((await photoFiles.resolveUri(photo.localUri)) === null) {
+    // The file no longer exists, so no retry can succeed.
+    await photoRepository.clearLocalUri(photo.id);
+    return;
+  }
   await photoRepository.setUploadState(photo.id, 'uploading');
   try {
     await uploadPhoto(sendRequest, photo.id, await photoFiles.readBytes(photo.localUri));

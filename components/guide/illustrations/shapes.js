@@ -3,9 +3,7 @@ import { Circle, ClipPath, Defs, G, Path, Rect, Text } from 'react-native-svg';
 import { FIXED_COLORS, FONTS } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
 import { computeShapes } from '../../../libs/layout/computeShapes';
-
-// Each rectangle extends under its next neighbor, so antialiasing leaves no seam.
-const SEAM_OVERLAP = 1;
+import Shape from '../../canvas/Shape';
 
 /** A rounded panel at `x`, `y`. Its children use its coordinates and are clipped to it. */
 export function Panel({ x, y, width, height, radius = 12, children }) {
@@ -36,26 +34,9 @@ export function PalettePanel({ hexes, layout = 'stripes', children, ...panel }) 
   });
   return (
     <Panel {...panel}>
-      {shapes.map(({ type, x, y, width, height }, index) =>
-        type === 'circle' ? (
-          <Circle
-            key={index}
-            cx={x + width / 2}
-            cy={y + height / 2}
-            r={width / 2}
-            fill={hexes[index]}
-          />
-        ) : (
-          <Rect
-            key={index}
-            x={x}
-            y={y}
-            width={width + SEAM_OVERLAP}
-            height={height + SEAM_OVERLAP}
-            fill={hexes[index]}
-          />
-        )
-      )}
+      {shapes.map((shape, index) => (
+        <Shape key={index} shape={shape} fill={hexes[index]} />
+      ))}
       {children}
     </Panel>
   );
