@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { filterPalettes } from '../libs/palette/filterPalettes';
 import { useScopePalettes } from './useScopePalettes';
+import { useSearchKeyPrefetch } from './useSearchKeyPrefetch';
 import { useBrowseStore } from './useStores';
 
 export function useBrowseResults() {
@@ -10,5 +11,6 @@ export function useBrowseResults() {
     () => filterPalettes(scopePalettes, { query, filters }),
     [scopePalettes, query, filters]
   );
-  return { palettes, isScopeEmpty: scopePalettes.length === 0 };
+  const prefetchSearchKeys = useSearchKeyPrefetch(scopePalettes);
+  return { palettes, prefetchSearchKeys, isScopeEmpty: scopePalettes.length === 0 };
 }

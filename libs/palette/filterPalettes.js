@@ -1,7 +1,7 @@
-import { convertHexToOklab, getDeltaE } from '../color/oklab';
+import { convertHexToOklab } from '../color/oklab';
 import { parseColor } from '../color/parseColor';
 import { foldText } from './foldText';
-import { getFoldedName, getHueFamilies, getOklabColors } from './searchKeys';
+import { getFoldedName, getHueFamilies, getOklabCoordinates } from './searchKeys';
 
 export const EMPTY_FILTERS = {
   mood: null,
@@ -32,19 +32,23 @@ function searchByName(palettes, query) {
   return matches;
 }
 
-function getNearestDeltaE(palette, targetOklab) {
-  const colors = getOklabColors(palette);
-  let nearestDeltaE = Infinity;
-  for (let index = 0; index < colors.length; index += 1) {
-    const deltaE = getDeltaE(colors[index], targetOklab);
-    if (deltaE < nearestDeltaE) nearestDeltaE = deltaE;
+/** Returns the squared OKLab distance to the palette's nearest color, which sorts as ΔE does. */
+function getNearestDistance(palette, { l, a, b }) {
+  const coordinates = getOklabCoordinates(palette);
+  let nearestDistance = Infinity;
+  for (let offset = 0, end = coordinates.length; offset < end; offset += 3) {
+    const deltaL = coordinates[offset] - l;
+    const deltaA = coordinates[offset + 1] - a;
+    const deltaB = coordinates[offset + 2] - b;
+    const distance = deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
+    if (distance < nearestDistance) nearestDistance = distance;
   }
-  return nearestDeltaE;
+  return nearestDistance;
 }
 
 function searchByColor(palettes, hex) {
   const targetOklab = convertHexToOklab(hex);
-  const distances = palettes.map((palette) => getNearestDeltaE(palette, targetOklab));
+  const distances = palettes.map((palette) => getNearestDistance(palette, targetOklab));
   // A typed array sorts natively, so only the results are sorted with a comparator.
   const maxDistance = new Float64Array(distances).sort()[NEAREST_PALETTE_COUNT - 1] ?? Infinity;
   return palettes

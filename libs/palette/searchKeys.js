@@ -2,7 +2,7 @@
 // identity: records are immutable, so an edit invalidates its entries.
 import { getHueFamily } from '../color/hueFamily';
 import { convertHexToOklab } from '../color/oklab';
-import { convertOklabToOklch } from '../color/oklch';
+import { convertHexToOklch } from '../color/oklch';
 import { foldText } from './foldText';
 
 function memoizeByPalette(computeValue) {
@@ -19,18 +19,25 @@ function memoizeByPalette(computeValue) {
 
 export const getFoldedName = memoizeByPalette((palette) => foldText(palette.name));
 
-export const getOklabColors = memoizeByPalette((palette) =>
-  palette.colors.map((color) => convertHexToOklab(color.hex))
-);
+/** Returns `[l, a, b, l, a, b, ...]`. Without a JIT, a flat array reads faster than objects. */
+export const getOklabCoordinates = memoizeByPalette((palette) => {
+  const coordinates = [];
+  palette.colors.forEach((color) => {
+    const { l, a, b } = convertHexToOklab(color.hex);
+    coordinates.push(l, a, b);
+  });
+  return coordinates;
+});
 
 export const getHueFamilies = memoizeByPalette((palette) =>
-  getOklabColors(palette).map((oklab) => getHueFamily(convertOklabToOklch(oklab)))
+  palette.colors.map((color) => getHueFamily(convertHexToOklch(color.hex)))
 );
 
 /** Fills the caches for `palettes`, so that a later search only reads them. */
 export function cacheSearchKeys(palettes) {
   for (const palette of palettes) {
     getFoldedName(palette);
+    getOklabCoordinates(palette);
     getHueFamilies(palette);
   }
 }
