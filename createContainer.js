@@ -30,6 +30,7 @@ export function createContainer(services) {
     repositories,
     onRemoteChange: () => paletteStore.getState().load()
   });
+  const canvasStore = createCanvasStore({ paletteStore, settingsStore, listDefaultPalettes });
 
   function listDefaultPalettes() {
     const { visiblePackIds } = settingsStore.getState();
@@ -42,7 +43,7 @@ export function createContainer(services) {
     paletteStore,
     syncStore,
     browseStore: createBrowseStore(),
-    canvasStore: createCanvasStore({ paletteStore, listDefaultPalettes }),
+    canvasStore,
     linkStore: createLinkStore(services),
     openDraftStore: createRegistryStore(),
     openSheetStore: createRegistryStore(),
@@ -51,10 +52,10 @@ export function createContainer(services) {
     importer: createImporter({ services }),
     listDefaultPalettes,
 
-    /** Reads the stored data. Settings come first, since they select the canvas's first list. */
+    /** Reads the stored data, and puts the first palette on the canvas. */
     async load() {
-      await settingsStore.getState().load();
-      await paletteStore.getState().load();
+      await Promise.all([settingsStore.getState().load(), paletteStore.getState().load()]);
+      canvasStore.getState().selectPalette(null);
     },
 
     /** Starts the work that follows `load`, and returns a function that stops it. */

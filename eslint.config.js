@@ -34,6 +34,7 @@ module.exports = defineConfig([
   {
     files: [...LAYERS, 'device'].map((layer) => `${layer}/**`).concat(ROOT_FILES),
     rules: {
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       // Hermes has none of these globals.
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'crypto', 'Buffer']
     }
@@ -46,5 +47,5 @@ module.exports = defineConfig([
     files: ['*.config.js', 'plugins/**', 'targets/**', 'dev/**', 'e2e/**', '__tests__/**'],
     languageOptions: { globals: globals.node }
   },
-  { files: ['__tests__/**', 'dev/native/**'], languageOptions: { globals: globals.jest } }
+  { files: ['__tests__/**'], languageOptions: { globals: globals.jest } }
 ]);

@@ -7,7 +7,7 @@ import * as services from './device/services';
 
 const container = createContainer(services);
 
-// The system can start the bundle for this task alone, with no React tree.
+// Android can start the bundle for this task alone, with no React tree.
 defineBackgroundSync(container.syncStore);
 
 registerRootComponent(function Root() {

@@ -47,6 +47,7 @@ module.exports = {
       '<rootDir>/__tests__/index.test.js',
       '<rootDir>/__tests__/{android,device}/**/*.test.js'
     ]),
+    createNodeProject('native', ['<rootDir>/__tests__/native/*.test.js']),
     createNodeProject('integration', ['<rootDir>/__tests__/integration/**/*.test.js'])
   ]
 };

@@ -3,6 +3,12 @@ import { createDraft } from './support/drafts';
 import { createFailingDatabase } from './support/fakes/database';
 import { pressButton, renderApp, restartApp } from './support/renderApp';
 
+beforeEach(() => {
+  // Each test causes a failure that is logged.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
 describe('a database that does not open', () => {
   async function restartWithFailingDatabase() {
     const { openDatabase, setFailing } = createFailingDatabase();
@@ -30,15 +36,6 @@ describe('a database that does not open', () => {
 });
 
 describe('a render error', () => {
-  let consoleError;
-
-  beforeEach(() => {
-    // React logs each error that a boundary catches.
-    consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  });
-
-  afterEach(() => consoleError.mockRestore());
-
   async function causeRenderError() {
     const app = await renderApp();
     act(() => app.container.browseStore.setState({ query: null }));

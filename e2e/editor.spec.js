@@ -82,3 +82,12 @@ test('dragging on the wheel changes the hue and keeps the brightness', async ({ 
   // A red whose highest channel equals that of SAGE.
   await expect(getHexField(page)).toHaveValue(/^#A9[12].[12].$/);
 });
+
+test('Save works while the picker is open', async ({ page }) => {
+  await getRows(page).first().click();
+  await getHexField(page).fill('#123456');
+
+  await page.getByText('Save', { exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Save palette' })).toBeVisible();
+});

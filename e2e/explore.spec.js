@@ -52,6 +52,15 @@ test('a long press opens the editor and copies nothing', async ({ page }) => {
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('unchanged');
 });
 
+test('widening the window puts the canvas beside Browse', async ({ page }) => {
+  await openApp(page);
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+
+  await expect(page.getByRole('button', { name: /#3F7C85/ })).toBeInViewport();
+  await expect(page.getByRole('searchbox')).toBeInViewport();
+});
+
 /** Runs in the page. Returns the readouts that are truncated, or outside `top` to `bottom`. */
 function findObscuredReadouts(elements, { top, bottom }) {
   return elements

@@ -12,7 +12,5 @@ test('a repaired palette passes the color-vision check', async ({ page }) => {
   await pressButton(page, 'Save');
   await pressButton(page.getByRole('dialog'), 'Save');
 
-  await pressButton(page, 'Garden, insights');
-  await pressTab(page, 'Check');
   await expect(page.getByText('Every pair stays distinct')).toBeVisible();
 });

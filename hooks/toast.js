@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 
-const DURATIONS_MS = { confirmation: 2000, error: 5000, withAction: 7000 };
+const TOAST_DURATIONS_MS = { confirmation: 2000, error: 5000, withAction: 7000 };
 
 function presentToast(toast) {
   showMessage(toast);
@@ -10,10 +10,10 @@ function presentToast(toast) {
 
 /** `swatch` is a hex to draw beside the message, and `action` is `{ label, onPress }`. */
 export function showToast({ message, swatch, action }) {
-  const duration = action ? DURATIONS_MS.withAction : DURATIONS_MS.confirmation;
+  const duration = action ? TOAST_DURATIONS_MS.withAction : TOAST_DURATIONS_MS.confirmation;
   presentToast({ message, swatch, action, duration });
 }
 
 export function showErrorToast(message) {
-  presentToast({ message, isError: true, duration: DURATIONS_MS.error });
+  presentToast({ message, isError: true, duration: TOAST_DURATIONS_MS.error });
 }

@@ -8,7 +8,6 @@ import { wrapAround } from '../libs/math';
 import { getPaletteIdAtOffset } from '../stores/canvasStore';
 import { useAppNavigation } from './useAppNavigation';
 import { useContainer } from './useContainer';
-import { useCopyText } from './useCopyText';
 import { useUpdateSettings } from './useUpdateSettings';
 
 /** Returns what the canvas gestures do. The functions are stable, so paging keeps its gesture. */
@@ -38,27 +37,4 @@ export function useCanvasActions() {
       }
     };
   }, [canvasStore, paletteStore, settingsStore, openScreen, updateSettings, t]);
-}
-
-/** Returns a swatch's press handler, and one accessibility action for each canvas gesture. */
-export function useSwatchActions({ movePage, cycleLayout, openEditor }) {
-  const { t } = useTranslation();
-  const copyText = useCopyText();
-
-  return useMemo(() => {
-    const handlers = {
-      nextPalette: () => movePage(1),
-      previousPalette: () => movePage(-1),
-      nextLayout: () => cycleLayout(1),
-      edit: openEditor
-    };
-    return {
-      onPress: (hex) => copyText(hex, { swatch: hex }),
-      accessibilityActions: Object.keys(handlers).map((name) => ({
-        name,
-        label: t(`canvas.actions.${name}`)
-      })),
-      onAccessibilityAction: (event) => handlers[event.nativeEvent.actionName]()
-    };
-  }, [movePage, cycleLayout, openEditor, copyText, t]);
 }

@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { COLOR_COUNT_SAMPLE, PACK_COVERS } from '../constants/covers';
-import { KINDS, MAX_COLOR_COUNT, MIN_COLOR_COUNT, MOODS } from '../constants/palette';
+import { COLOR_COUNTS, KINDS, MOODS } from '../constants/palette';
 import { HUE_FAMILY_SWATCHES } from '../libs/color/hueFamily';
 import { PACKS } from '../libs/palette/catalog';
 import { useBrowseStore, useSettingsStore } from './useStores';
 
-const COLOR_COUNTS = Array.from(
-  { length: MAX_COLOR_COUNT - MIN_COLOR_COUNT + 1 },
-  (_, index) => MIN_COLOR_COUNT + index
-);
-
 const KIND_ICONS = {
   curated: 'library-outline',
   generated: 'color-wand-outline',
-  manual: 'pencil-outline',
+  manual: 'create-outline',
   photo: 'image-outline'
 };
 
@@ -43,7 +38,7 @@ export function useFilterOptions() {
     hueFamily: Object.entries(HUE_FAMILY_SWATCHES).map(([value, swatch]) => ({
       value,
       swatch,
-      title: t(`browse.hueFamilies.${value}`)
+      title: t(`common.colorWords.${value}`)
     })),
     packId: packs.map((pack) => ({
       value: pack.id,

@@ -12,9 +12,13 @@ import {
 /**
  * State with undo and redo. `push` and `replace` take a function of the present state, and
  * `preview` takes a function of the state from before the first uncommitted preview.
+ * `previousState`, when it differs from the initial state, is the first undo step.
  */
-export function useHistory(createInitialState) {
-  const [history, setHistory] = useState(() => createHistory(createInitialState()));
+export function useHistory(createInitialState, previousState) {
+  const [history, setHistory] = useState(() => {
+    const initialState = createInitialState();
+    return pushState(createHistory(previousState ?? initialState), initialState);
+  });
 
   function applyUpdate(transition, update) {
     setHistory((current) => transition(current, update(current.present)));

@@ -4,6 +4,7 @@ import { MIN_COLOR_COUNT } from '../constants/palette';
 import { ROUTES } from '../constants/routes';
 import { showToast } from './toast';
 import { useAppNavigation } from './useAppNavigation';
+import { useSingleSave } from './useSingleSave';
 import { useBrowseStore, usePaletteStore } from './useStores';
 
 /** Holds which of `drafts` are selected, and saves them. A one-color draft opens in the editor. */
@@ -14,7 +15,7 @@ export function useImportReview(drafts) {
   const setScope = useBrowseStore((state) => state.setScope);
   const clearSearch = useBrowseStore((state) => state.clearSearch);
   const [excludedDrafts, setExcludedDrafts] = useState(new Set());
-  const [status, setStatus] = useState('idle');
+  const { status, runSave } = useSingleSave();
 
   const selectedDrafts = drafts.filter((draft) => !excludedDrafts.has(draft));
   const savableDrafts = selectedDrafts.filter((draft) => draft.colors.length >= MIN_COLOR_COUNT);
@@ -34,18 +35,14 @@ export function useImportReview(drafts) {
     showToast({ message: t('import.saved', { count: savableDrafts.length }) });
   }
 
-  async function saveSelection() {
-    if (savableDrafts.length > 0) {
-      setStatus('saving');
-      try {
-        await savePalettes(savableDrafts);
-      } catch {
-        setStatus('failed');
-        return;
-      }
-      showSavedPalettes();
-    }
+  function openOneColorDraft() {
     if (oneColorDraft) openScreen(ROUTES.editor, { palette: oneColorDraft });
+  }
+
+  async function saveDrafts() {
+    await savePalettes(savableDrafts);
+    showSavedPalettes();
+    openOneColorDraft();
   }
 
   return {
@@ -56,6 +53,6 @@ export function useImportReview(drafts) {
     isSelected: (draft) => !excludedDrafts.has(draft),
     toggleDraft,
     toggleAllDrafts: () => setExcludedDrafts(new Set(isAllSelected ? drafts : [])),
-    saveSelection
+    saveSelection: () => (savableDrafts.length > 0 ? runSave(saveDrafts) : openOneColorDraft())
   };
 }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLastVisibleStarterPack } from '../libs/palette/catalog';
 import { showErrorToast } from './toast';
@@ -11,25 +10,20 @@ export function usePackState(packId) {
   const isNew = useSettingsStore((state) => !state.viewedPackIds.includes(packId));
   const updateSettings = useUpdateSettings();
 
-  function setVisible(isVisible) {
-    if (!isVisible && isLastVisibleStarterPack(packId, visiblePackIds)) {
+  function getNextPackIds(packIds, isVisible) {
+    if (!isVisible && isLastVisibleStarterPack(packId, packIds)) {
       showErrorToast(t('library.lastStarterPack'));
-      return;
+      return packIds;
     }
-    const otherPackIds = visiblePackIds.filter((id) => id !== packId);
-    updateSettings({ visiblePackIds: isVisible ? [...otherPackIds, packId] : otherPackIds });
+    const otherPackIds = packIds.filter((id) => id !== packId);
+    return isVisible ? [...otherPackIds, packId] : otherPackIds;
+  }
+
+  function setVisible(isVisible) {
+    updateSettings((settings) => ({
+      visiblePackIds: getNextPackIds(settings.visiblePackIds, isVisible)
+    }));
   }
 
   return { isNew, isVisible: visiblePackIds.includes(packId), setVisible };
-}
-
-export function useMarkPackViewed(packId) {
-  const viewedPackIds = useSettingsStore((state) => state.viewedPackIds);
-  const updateSettings = useUpdateSettings();
-
-  useEffect(() => {
-    if (!viewedPackIds.includes(packId)) {
-      updateSettings({ viewedPackIds: [...viewedPackIds, packId] });
-    }
-  }, [packId, viewedPackIds, updateSettings]);
 }

@@ -44,6 +44,8 @@ export function usePagerGesture({ pageNumber, pageHeight, movePage, cycleLayout,
         const offset = isReleased ? getSwipeOffset(event.translationY, event.velocityY) : 0;
         const page = targetPage.get() + offset;
         targetPage.set(page);
+        // Only the target's neighbors are mounted, and fast swipes can leave `position` beyond them.
+        position.set(clamp(position.get(), page - 1, page + 1));
         position.set(withSpring(page, { ...SPRING, velocity: -event.velocityY / pageHeight }));
         if (offset !== 0) scheduleOnRN(movePage, offset);
       });

@@ -12,9 +12,13 @@ import { useHistory } from './useHistory';
 /**
  * The state and actions of one editor, starting from `palette`. `pickerRow` is the row in the color
  * picker, and everything between `openPicker` and `closePicker` is one undo step.
+ * When `palette` is a changed copy of `storedPalette`, Undo returns to the stored one.
  */
-export function usePaletteEditor(palette) {
-  const history = useHistory(() => createDraft(palette));
+export function usePaletteEditor(palette, storedPalette) {
+  const history = useHistory(
+    () => createDraft(palette),
+    storedPalette && createDraft(storedPalette)
+  );
   const [pickerKey, setPickerKey] = useState(null);
 
   return {

@@ -12,7 +12,7 @@ function isPhotoRequest(request) {
 
 /**
  * The state of Photo mode. `request` holds the Create route's params. `draft` is null or
- * `{ photo, samples, paletteId, hasChanges }`, with a `paletteId` only for a reopened palette.
+ * `{ photo, samples, source, hasChanges }`, where `source` is the palette that was reopened.
  */
 export function usePhotoDraft(request) {
   const { t } = useTranslation();
@@ -20,7 +20,10 @@ export function usePhotoDraft(request) {
   const [draft, setDraft] = useState(null);
   const [errorCode, setErrorCode] = useState(null);
   const [pendingRequest, setPendingRequest] = useState(isPhotoRequest(request) ? request : null);
-  const reopenedPalette = usePalette(draft?.paletteId);
+  const storedPalette = usePalette(draft?.source?.id);
+  // When the source has been edited since, the draft saves as a new palette and reverts nothing.
+  const reopenedPalette =
+    storedPalette?.updatedAt === draft?.source?.updatedAt ? storedPalette : undefined;
 
   const [handledRequest, setHandledRequest] = useState(request);
   if (request !== handledRequest) {
@@ -31,13 +34,13 @@ export function usePhotoDraft(request) {
   const loadDraft = useEffectEvent(async ({ photoUri, paletteId }) => {
     if (photoUri) return { ...(await photos.openPhoto(photoUri)), hasChanges: true };
     const palette = paletteStore.getState().palettesById.get(paletteId);
-    return { ...(await photos.reopenPalette(palette)), paletteId, hasChanges: false };
+    return { ...(await photos.reopenPalette(palette)), source: palette, hasChanges: false };
   });
 
   const replaceDraft = useEffectEvent((loadedDraft) => {
     setDraft(loadedDraft);
     // A palette is reopened from another screen, where the user cannot see the unsaved draft.
-    if (loadedDraft.paletteId && draft?.hasChanges) {
+    if (loadedDraft.source && draft?.hasChanges) {
       const action = { label: t('common.undo'), onPress: () => setDraft(draft) };
       showToast({ message: t('photo.draftReplaced'), action });
     }

@@ -6,7 +6,7 @@ import { useSyncStore } from './useStores';
 export function usePhotoSource(photoId) {
   const { photos } = useContainer();
   // A synced palette arrives before its photo, so a missing file is looked up after each sync.
-  const lastSyncTime = useSyncStore((state) => state.lastSuccessAt);
+  const lastSuccessAt = useSyncStore((state) => state.lastSuccessAt);
   const [result, setResult] = useState({ photoId: null, source: null });
   const source = result.photoId === photoId ? result.source : null;
 
@@ -20,7 +20,7 @@ export function usePhotoSource(photoId) {
     return () => {
       isCurrent = false;
     };
-  }, [photos, photoId, source, lastSyncTime]);
+  }, [photos, photoId, source, lastSuccessAt]);
 
   return source;
 }

@@ -4,6 +4,12 @@ import { useEffect, useState } from 'react';
 import { FONT_ASSETS } from '../constants/fonts';
 import { useContainer } from './useContainer';
 
+function loadApp(container) {
+  const fontsPromise = loadFonts({ ...FONT_ASSETS, ...Ionicons.font });
+  // The failure screen needs the fonts too.
+  return container.load().finally(() => fontsPromise);
+}
+
 /** Loads fonts and data, then starts the container. `status` is 'loading', 'ready' or 'failed'. */
 export function useStartup() {
   const container = useContainer();
@@ -13,10 +19,12 @@ export function useStartup() {
 
   useEffect(() => {
     if (status !== 'loading') return;
-    // Waits for both, so that the failure screen has its fonts.
-    Promise.allSettled([container.load(), loadFonts({ ...FONT_ASSETS, ...Ionicons.font })]).then(
-      (results) =>
-        setStatus(results.some((result) => result.status === 'rejected') ? 'failed' : 'ready')
+    loadApp(container).then(
+      () => setStatus('ready'),
+      (error) => {
+        console.warn('Start-up failed', error);
+        setStatus('failed');
+      }
     );
   }, [container, status]);
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast } from './toast';
 import { useSettingsStore } from './useStores';
 
-/** Returns `updateSettings(changes)`, which reports a failed write in a toast. */
+/** Returns `updateSettings(update)`, which reports a failed write in a toast. */
 export function useUpdateSettings() {
   const { t } = useTranslation();
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   return useCallback(
-    (changes) => updateSettings(changes).catch(() => showErrorToast(t('common.writeFailed'))),
+    (update) => updateSettings(update).catch(() => showErrorToast(t('common.writeFailed'))),
     [t, updateSettings]
   );
 }

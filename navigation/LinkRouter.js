@@ -35,7 +35,7 @@ export default function LinkRouter() {
       title={t('links.discard.title')}
       message={t('links.discard.message')}
       confirmTitle={t('links.discard.confirm')}
-      cancelTitle={t('links.discard.cancel')}
+      cancelTitle={t('common.keepEditing')}
       onConfirm={followLink}
       onClose={dismissLink}
     />

@@ -1,7 +1,9 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Pane from '../components/common/Pane';
 import { FULL_SCREEN_ROUTES, ROUTES } from '../constants/routes';
+import { useTheme } from '../hooks/useTheme';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import PaletteScreen from '../screens/PaletteScreen';
 import DetailNavigator from './DetailNavigator';
@@ -27,6 +29,7 @@ function useIsPaletteTabOnTop() {
 /** On a large window, puts the canvas beside the tabs. The Palette tab expands it to the window. */
 export default function SplitView() {
   const { isSplit, fullPane, listPane, canvasPane } = useWindowLayout();
+  const { colors } = useTheme();
   const isPaletteTabOnTop = useIsPaletteTabOnTop();
   const hasTwoPanes = isSplit && !isPaletteTabOnTop;
   return (
@@ -37,8 +40,13 @@ export default function SplitView() {
       {hasTwoPanes && (
         <Pane rect={canvasPane}>
           <PaletteScreen />
+          <View style={[styles.divider, { backgroundColor: colors.border }]} />
         </Pane>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  divider: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 1 }
+});

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import FloatingBar from '../components/common/FloatingBar';
 import IconButton from '../components/common/IconButton';
+import { TAB_LIST_PROPS } from '../components/common/tabListProps';
 import { ROUTES } from '../constants/routes';
 
 const TAB_ICONS = {
@@ -18,7 +19,7 @@ export default function TabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <FloatingBar edge="bottom" role="tablist">
+    <FloatingBar edge="bottom" {...TAB_LIST_PROPS}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const icon = TAB_ICONS[route.name];

@@ -50,7 +50,8 @@ const LINK_ACTIONS = {
   photo: openPhoto,
   browse: ({ navigation }) => navigation.openScreen(ROUTES.browse),
   create: ({ navigation }) => navigation.openScreen(ROUTES.create),
-  ambient({ navigation }) {
+  ambient({ container, navigation }) {
+    container.canvasStore.getState().selectDefaultList();
     navigation.openCanvas();
     navigation.openScreen(ROUTES.ambient);
   },

@@ -1,3 +1,4 @@
+import { listHexes } from '../libs/color/hex';
 import { hashText } from '../libs/hashText';
 import { createLink } from '../libs/links';
 
@@ -5,7 +6,7 @@ const BATCH_SIZE = 250;
 const UNKNOWN_CHECKSUM = '';
 
 const createPaletteLink = (id) => createLink('palette', { id });
-const formatColors = (palette) => palette.colors.map(({ hex }) => hex).join(' ');
+const formatColors = (palette) => listHexes(palette.colors).join(' ');
 const hashPalette = (palette) => hashText(palette.id + palette.name + formatColors(palette));
 
 function createItem(palette) {

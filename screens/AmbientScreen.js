@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import PaletteCanvas from '../components/canvas/PaletteCanvas';
 import CrossFade from '../components/common/CrossFade';
+import TapGuard from '../components/common/TapGuard';
 import { useAmbientCycle } from '../hooks/useAmbientCycle';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCanvasPalette } from '../hooks/usePalette';
@@ -13,7 +14,7 @@ const FADE_DURATION_MS = 1200;
 
 export default function AmbientScreen() {
   const { t } = useTranslation();
-  const { openCanvas } = useAppNavigation();
+  const { goBack } = useAppNavigation();
   const { fullPane, windowInsets } = useWindowLayout();
   const palette = useCanvasPalette();
   const layout = useSettingsStore((state) => state.defaultLayout);
@@ -23,7 +24,7 @@ export default function AmbientScreen() {
     <Pressable
       role="button"
       aria-label={t('canvas.exitAmbient', { name: palette.name })}
-      onPress={openCanvas}
+      onPress={goBack}
       style={styles.screen}
     >
       <StatusBar hidden />
@@ -40,6 +41,7 @@ export default function AmbientScreen() {
           />
         )}
       />
+      <TapGuard />
     </Pressable>
   );
 }

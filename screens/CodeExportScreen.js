@@ -1,32 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../components/common/EmptyState';
+import ChipGroup from '../components/common/ChipGroup';
+import MissingPalette from '../components/common/MissingPalette';
 import Screen from '../components/common/Screen';
 import Section from '../components/common/Section';
-import ChipGroup from '../components/export/ChipGroup';
 import CodeActions from '../components/export/CodeActions';
 import CodePreview from '../components/export/CodePreview';
-import { useAppNavigation } from '../hooks/useAppNavigation';
 import { usePalette } from '../hooks/usePalette';
 import { CODE_FORMATS } from '../libs/formats/code/codeFormats';
 
 export default function CodeExportScreen({ route }) {
   const { t } = useTranslation();
-  const { goBack } = useAppNavigation();
   const palette = usePalette(route.params.paletteId);
   const [formatId, setFormatId] = useState('css');
 
-  if (!palette) {
-    return (
-      <Screen title={t('export.formats.code')}>
-        <EmptyState
-          title={t('export.code.paletteMissing')}
-          message={t('export.code.paletteMissingMessage')}
-          action={{ title: t('common.close'), onPress: goBack }}
-        />
-      </Screen>
-    );
-  }
+  if (!palette) return <MissingPalette title={t('export.formats.code')} />;
 
   const code = CODE_FORMATS[formatId].encode(palette);
   return (

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Screen from '../components/common/Screen';
 import SegmentedControl from '../components/common/SegmentedControl';
 import GenerateMode from '../components/create/GenerateMode';
 import ManualMode from '../components/create/ManualMode';
+import ModePage from '../components/create/ModePage';
 import ImportButtons from '../components/import/ImportButtons';
 import PhotoMode from '../components/photo/PhotoMode';
 import { SPACING } from '../constants/theme';
@@ -12,7 +13,6 @@ import { usePaneShape } from '../hooks/usePaneShape';
 
 const MODES = { generate: GenerateMode, manual: ManualMode, photo: PhotoMode };
 
-/** Every mode stays mounted, so its draft survives a change of mode or tab. */
 export default function CreateScreen({ route: { params } }) {
   const { t } = useTranslation();
   const { isLandscape } = usePaneShape();
@@ -47,16 +47,14 @@ export default function CreateScreen({ route: { params } }) {
       isScrollable={false}
     >
       {Object.entries(MODES).map(([mode, Mode]) => (
-        <View key={mode} style={mode === activeMode ? styles.activeMode : styles.inactiveMode}>
+        <ModePage key={mode} isActive={mode === activeMode}>
           <Mode request={params} />
-        </View>
+        </ModePage>
       ))}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  headerControl: { flex: 2, marginRight: SPACING.lg },
-  activeMode: { flex: 1 },
-  inactiveMode: { display: 'none' }
+  headerControl: { flex: 2, marginRight: SPACING.lg }
 });

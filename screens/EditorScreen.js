@@ -1,12 +1,13 @@
 import Pane from '../components/common/Pane';
 import DraftPreview from '../components/editor/DraftPreview';
 import EditorPane from '../components/editor/EditorPane';
+import { usePalette } from '../hooks/usePalette';
 import { usePaletteEditor } from '../hooks/usePaletteEditor';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 
 function EditorPanes({ palette }) {
   const { isSplit, listPane, canvasPane } = useWindowLayout();
-  const editor = usePaletteEditor(palette);
+  const editor = usePaletteEditor(palette, usePalette(palette.id));
   return (
     <>
       {isSplit && (

@@ -1,8 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../components/common/Button';
-import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
+import MissingPalette from '../components/common/MissingPalette';
 import Screen from '../components/common/Screen';
 import SegmentedControl from '../components/common/SegmentedControl';
 import CheckTab from '../components/insights/CheckTab';
@@ -82,22 +82,17 @@ function PaletteInsights({ palette }) {
   );
 }
 
-export default function InsightsScreen({ route }) {
+export default function InsightsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { openScreen } = useAppNavigation();
-  const routePalette = usePalette(route.params.paletteId);
-  const canvasPalette = useCanvasPalette();
-  // In split view the canvas is beside this screen, and the user can page through it.
-  const palette = useWindowLayout().isSplit ? canvasPalette : routePalette;
-  if (palette) return <PaletteInsights palette={palette} />;
+  const { isSplit } = useWindowLayout();
+  const palette = usePalette(route.params.paletteId);
+  const canvasPaletteId = useCanvasPalette().id;
 
-  return (
-    <Screen title={t('insights.title')}>
-      <EmptyState
-        title={t('insights.missing.title')}
-        message={t('insights.missing.message')}
-        action={{ title: t('insights.missing.action'), onPress: () => openScreen(ROUTES.browse) }}
-      />
-    </Screen>
-  );
+  // In split view the canvas is beside this screen, and the user can page through it.
+  useEffect(() => {
+    if (isSplit) navigation.setParams({ paletteId: canvasPaletteId });
+  }, [isSplit, canvasPaletteId, navigation]);
+
+  if (!palette) return <MissingPalette title={t('insights.title')} />;
+  return <PaletteInsights palette={palette} />;
 }

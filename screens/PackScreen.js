@@ -8,7 +8,7 @@ import Screen from '../components/common/Screen';
 import PackSwitch from '../components/library/PackSwitch';
 import { PACK_COVERS } from '../constants/covers';
 import { SPACING } from '../constants/theme';
-import { useMarkPackViewed } from '../hooks/usePackState';
+import { useMarkPackViewed } from '../hooks/useMarkPackViewed';
 import { findPack } from '../libs/palette/catalog';
 
 export default function PackScreen({ route }) {

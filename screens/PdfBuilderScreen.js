@@ -30,7 +30,12 @@ export default function PdfBuilderScreen({ route }) {
       headerRight={
         <>
           {isLandscape && <View style={styles.headerSearch}>{searchField}</View>}
-          <Text aria-live="polite" variant="smallLabel" color="textSecondary" style={styles.count}>
+          <Text
+            accessibilityLiveRegion="polite"
+            variant="smallLabel"
+            color="textSecondary"
+            style={styles.count}
+          >
             {t('export.pdf.pageCount', { count: pageCount })}
           </Text>
         </>

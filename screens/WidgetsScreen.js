@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import LayoutPicker from '../components/canvas/LayoutPicker';
+import ChipGroup from '../components/common/ChipGroup';
 import Screen from '../components/common/Screen';
 import Section from '../components/common/Section';
 import SegmentedControl from '../components/common/SegmentedControl';
 import AddWidgetSection from '../components/widget/AddWidgetSection';
 import WidgetBackdrop from '../components/widget/WidgetBackdrop';
 import WidgetPreview from '../components/widget/WidgetPreview';
-import WidgetSourcePicker from '../components/widget/WidgetSourcePicker';
 import { ROUTES } from '../constants/routes';
 import { WIDGET_SIZES } from '../constants/widget';
 import { useAppNavigation } from '../hooks/useAppNavigation';
@@ -17,7 +17,7 @@ import { PACKS } from '../libs/palette/catalog';
 
 export default function WidgetsScreen() {
   const { t } = useTranslation();
-  const { goBack, openPalette, openScreen } = useAppNavigation();
+  const { openPalette, openScreen } = useAppNavigation();
   const updateSettings = useUpdateSettings();
   const { settings, sources, palette, shapes, showNextPalette } = useWidgetPreview();
   const thumbnailPalette = usePalette(palette?.id) ?? PACKS[0].palettes[0];
@@ -27,10 +27,10 @@ export default function WidgetsScreen() {
     title: t(`widget.sizes.${value}`)
   }));
   const updateDefaults = (changes) =>
-    updateSettings({ widgetDefaults: { ...settings, ...changes } });
+    updateSettings(({ widgetDefaults }) => ({ widgetDefaults: { ...widgetDefaults, ...changes } }));
 
   return (
-    <Screen title={t('widget.title')} onBack={goBack}>
+    <Screen title={t('widget.title')}>
       <SegmentedControl
         label={t('widget.size')}
         options={sizeOptions}
@@ -54,9 +54,10 @@ export default function WidgetsScreen() {
         />
       </Section>
       <Section title={t('widget.source')} footnote={t('widget.defaultsNote')}>
-        <WidgetSourcePicker
-          sources={sources}
-          sourceId={settings.sourceId}
+        <ChipGroup
+          values={sources.map((source) => source.id)}
+          getTitle={(id) => sources.find((source) => source.id === id).name}
+          value={settings.sourceId}
           onChange={(sourceId) => updateDefaults({ sourceId })}
         />
       </Section>

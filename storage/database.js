@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../libs/taskQueue';
 import { MIGRATIONS } from './migrations';
 
 /** The database was written by a newer release, whose format this release could corrupt. */
@@ -52,15 +53,13 @@ async function openConnection(openDatabase) {
  */
 export function createDatabase(openDatabase) {
   let connection = null;
-  let queueTail = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function runExclusive(callback) {
-    const result = queueTail.then(async () => {
+    return enqueueTask(async () => {
       connection ??= await openConnection(openDatabase);
       return callback(connection);
     });
-    queueTail = result.catch(() => {});
-    return result;
   }
 
   return {

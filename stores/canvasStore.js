@@ -1,27 +1,42 @@
 import { createStore } from 'zustand/vanilla';
 import { wrapAround } from '../libs/math';
 
+function isSameList(first, second) {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
 /**
- * Holds the list that the canvas pages through. The list is a snapshot of ids, so unliking a
- * palette or changing a filter does not move the page.
+ * Holds the list that the canvas pages through. The default list follows saves and pack visibility.
+ * Any other is a snapshot of ids, so unliking a palette or changing a filter does not move the page.
  */
-export function createCanvasStore({ paletteStore, listDefaultPalettes }) {
+export function createCanvasStore({ paletteStore, settingsStore, listDefaultPalettes }) {
   const store = createStore((set, get) => ({
     paletteIds: [],
+    isDefaultList: true,
     index: 0,
     // The pager's position. Only paging changes it, so a new selection does not scroll the canvas.
     pageNumber: 0,
 
-    /** Selects `paletteId`, or the first palette, in `palettes`. */
-    selectPalette(paletteId, palettes = listDefaultPalettes()) {
-      const paletteIds = palettes.map((palette) => palette.id);
+    /** Selects `paletteId`, or the first palette, in `list`, or in the default list. */
+    selectPalette(paletteId, list) {
+      const defaultList = listDefaultPalettes();
+      const paletteIds = (list ?? defaultList).map((palette) => palette.id);
       if (paletteId && !paletteIds.includes(paletteId)) paletteIds.unshift(paletteId);
-      set({ paletteIds, index: paletteId ? paletteIds.indexOf(paletteId) : 0 });
+      set({
+        paletteIds,
+        isDefaultList: !list || isSameList(list, defaultList),
+        index: paletteId ? paletteIds.indexOf(paletteId) : 0
+      });
+    },
+
+    /** Keeps the current palette. */
+    selectDefaultList() {
+      get().selectPalette(getPaletteIdAtOffset(get(), 0));
     },
 
     /** Always changes the palette: a list of one continues in the default list. */
     selectNextPalette() {
-      if (get().paletteIds.length === 1) get().selectPalette(get().paletteIds[0]);
+      if (get().paletteIds.length === 1) get().selectDefaultList();
       set(({ index, paletteIds }) => ({ index: wrapAround(index + 1, paletteIds.length) }));
     },
 
@@ -34,21 +49,26 @@ export function createCanvasStore({ paletteStore, listDefaultPalettes }) {
     }
   }));
 
-  function removeDeletedPalettes(palettesById) {
-    const { paletteIds, index, selectPalette } = store.getState();
-    const isStored = (id) => palettesById.has(id);
-    const remainingIds = paletteIds.filter(isStored);
-    if (remainingIds.length === 0) {
-      selectPalette(null);
-    } else if (remainingIds.length < paletteIds.length) {
-      const precedingCount = paletteIds.slice(0, index).filter(isStored).length;
-      store.setState({ paletteIds: remainingIds, index: precedingCount % remainingIds.length });
+  /** Keeps the palettes that pass `isListed`. When the current one fails, the next takes its place. */
+  function updateList(isListed) {
+    const { paletteIds, index, isDefaultList, selectPalette } = store.getState();
+    const currentId = paletteIds.slice(index).find(isListed) ?? paletteIds.find(isListed);
+    if (isDefaultList || !currentId) {
+      selectPalette(currentId);
+    } else {
+      const remainingIds = paletteIds.filter(isListed);
+      store.setState({ paletteIds: remainingIds, index: remainingIds.indexOf(currentId) });
     }
   }
 
-  // The first load finds an empty list here, which selects the default list.
   paletteStore.subscribe(({ palettesById }, previous) => {
-    if (palettesById !== previous.palettesById) removeDeletedPalettes(palettesById);
+    if (palettesById !== previous.palettesById) updateList((id) => palettesById.has(id));
+  });
+
+  settingsStore.subscribe(({ visiblePackIds }, previous) => {
+    if (visiblePackIds === previous.visiblePackIds || !store.getState().isDefaultList) return;
+    const visibleIds = new Set(listDefaultPalettes().map((palette) => palette.id));
+    updateList((id) => visibleIds.has(id));
   });
 
   return store;

@@ -96,6 +96,14 @@ test('a link to a deleted palette shows a message', async () => {
   expect(screen.getByText(/isn’t on this device/)).toBeOnTheScreen();
 });
 
+test('Ambient from a link exits to the canvas', async () => {
+  await renderApp({ initialUrl: 'fandeck://ambient' });
+
+  await pressButton(/^Exit Ambient/);
+
+  expect(getCanvasPaletteName()).toBe('Harbor at Dusk');
+});
+
 test('the same link works a second time', async () => {
   const { services } = await renderApp({ initialUrl: 'fandeck://create' });
   await pressTab('Browse');

@@ -33,6 +33,16 @@ test('on a tablet the Palette tab expands the canvas', async () => {
   expect(screen.queryByRole('searchbox')).toBeNull();
 });
 
+test('leaving Ambient keeps the screen beside the canvas', async () => {
+  await renderApp({ windowSize: TABLET_SIZE });
+  await pressButton('Harbor at Dusk, insights');
+  await pressButton('Ambient');
+
+  await pressButton(/^Exit Ambient/);
+
+  expect(screen.getByRole('tab', { name: 'Check' })).toBeOnTheScreen();
+});
+
 test('narrowing the window to one pane keeps the selection', async () => {
   await renderApp({ windowSize: TABLET_SIZE });
   await pressButton(/^Fig and Honey, Warm/);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import ColorStrip from '../../components/common/ColorStrip';
 import Icon from '../../components/common/Icon';
 import { findPack } from '../../libs/palette/catalog';
@@ -136,6 +136,19 @@ describe('likes', () => {
     const renderedProps = getCardProps().filter((props) => !previousProps.includes(props));
     expect(renderedProps).toEqual([expect.objectContaining({ name: 'heart' })]);
   });
+});
+
+test('an open card menu follows a change to its palette', async () => {
+  const { container, palettes } = await renderApp({
+    palettes: [createDraft({ name: 'Client Work' })]
+  });
+  await pressButton('More actions for Client Work');
+
+  await act(() =>
+    container.paletteStore.getState().savePalette({ ...palettes[0], name: 'Renamed' })
+  );
+
+  expect(screen.getByRole('heading', { name: 'Renamed' })).toBeOnTheScreen();
 });
 
 describe('delete', () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TEN_HEXES } from '../support/drafts';
 import {
   getEditorHexes,
@@ -10,7 +10,7 @@ import {
   renderEditor,
   saveWithSuggestedName
 } from '../support/editor';
-import { pressButton, renderApp, resizeWindow, TABLET_SIZE } from '../support/renderApp';
+import { pressButton, pressTab, renderApp, resizeWindow, TABLET_SIZE } from '../support/renderApp';
 
 const [RED, GREEN, BLUE] = ['#FF0000', '#00FF00', '#0000FF'];
 
@@ -31,22 +31,42 @@ test('acceptance 4: delete is disabled when two colors remain', async () => {
   expect(screen.getByLabelText('Delete color 2')).toBeDisabled();
 });
 
-test('acceptance 5: saving a curated palette makes a manual copy and keeps the original', async () => {
-  const { container } = await renderApp();
-  const findCurated = () =>
-    [...container.paletteStore.getState().palettesById.values()].find(
-      ({ name }) => name === 'Harbor at Dusk'
-    );
-  const original = JSON.stringify(findCurated());
-  await openEditor('Harbor at Dusk');
-  await pickColor(/^Edit color 1,/, RED);
+describe('acceptance 5: saving a recolored curated palette', () => {
+  async function saveRecoloredPalette() {
+    const app = await renderApp();
+    await openEditor('Harbor at Dusk');
+    await pickColor(/^Edit color 1,/, RED);
+    await saveWithSuggestedName();
+    return app;
+  }
 
-  await saveWithSuggestedName();
+  test('makes a manual copy', async () => {
+    const { container } = await saveRecoloredPalette();
 
-  const [copy] = getUserPalettes(container);
-  expect(copy).toMatchObject({ name: 'Harbor at Dusk copy', kind: 'manual', packId: null });
-  expect(copy.colors[0].hex).toBe(RED);
-  expect(JSON.stringify(findCurated())).toBe(original);
+    const [copy] = getUserPalettes(container);
+    expect(copy).toMatchObject({ name: 'Harbor at Dusk copy', kind: 'manual', packId: null });
+    expect(copy.colors[0].hex).toBe(RED);
+  });
+
+  test('leaves the curated palette unchanged', async () => {
+    await saveRecoloredPalette();
+
+    await pressTab('Browse');
+    await openEditor('Harbor at Dusk');
+
+    expect(getEditorHexes()[0]).toBe('#1E3A5F');
+  });
+});
+
+test('Save warns when a sync has changed the palette since the editor opened', async () => {
+  const { container, palettes } = await renderEditor();
+  await act(() =>
+    container.paletteStore.getState().savePalette({ ...palettes[0], name: 'Renamed' })
+  );
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/changed on another device/)).toBeOnTheScreen();
 });
 
 test('saving a user palette updates it and keeps its kind', async () => {

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { TEN_HEXES } from '../support/drafts';
 import { createAseColor, createAseFile, createAseGroup } from '../support/importFiles';
-import { pressButton, pressByRole, pressTab, renderApp } from '../support/renderApp';
+import {
+  doubleTapButton,
+  pressButton,
+  pressByRole,
+  pressTab,
+  renderApp
+} from '../support/renderApp';
+import { getUserPalettes } from '../support/editor';
 
 const ELEVEN_COLORS = [...TEN_HEXES, '#000000'].join('\n');
 const RED = createAseColor('RGB ', [1, 0, 0]);
@@ -23,14 +30,10 @@ async function openFile(fileName, content) {
   return app;
 }
 
-function listUserPalettes({ container }) {
-  return container.paletteStore.getState().userPalettes;
-}
-
 test('shows pasted colors before anything is saved', async () => {
   const app = await pasteText('1e3a5f, 3f7c85');
   expect(await screen.findByText('#3F7C85')).toBeOnTheScreen();
-  expect(listUserPalettes(app)).toEqual([]);
+  expect(getUserPalettes(app.container)).toEqual([]);
 });
 
 test('saves an opened link as a manual palette with its name', async () => {
@@ -39,7 +42,7 @@ test('saves an opened link as a manual palette with its name', async () => {
   });
   await pressButton('Save palette');
   await pressButton('Save');
-  expect(listUserPalettes(app)).toMatchObject([
+  expect(getUserPalettes(app.container)).toMatchObject([
     { name: 'Red/Blue', kind: 'manual', colors: [{ hex: '#FF0000' }, { hex: '#0000FF' }] }
   ]);
 });
@@ -47,14 +50,23 @@ test('saves an opened link as a manual palette with its name', async () => {
 test('saves a long list as numbered palettes that are named after the file', async () => {
   const app = await openFile('Coast.hex', ELEVEN_COLORS);
   await pressButton('Save 2 palettes');
-  expect(listUserPalettes(app).map((palette) => palette.name)).toEqual(['Coast 1', 'Coast 2']);
+  expect(getUserPalettes(app.container).map((palette) => palette.name)).toEqual([
+    'Coast 1',
+    'Coast 2'
+  ]);
+});
+
+test('a double tap saves the palettes once', async () => {
+  const app = await pasteText(ELEVEN_COLORS);
+  await doubleTapButton('Save 2 palettes');
+  expect(getUserPalettes(app.container)).toHaveLength(2);
 });
 
 test('saves only the selected palettes', async () => {
   const app = await openFile('Coast.hex', ELEVEN_COLORS);
   await pressByRole('checkbox', 'Coast 1, 6 colors');
   await pressButton('Save palette');
-  expect(listUserPalettes(app)).toMatchObject([{ name: 'Coast 2' }]);
+  expect(getUserPalettes(app.container)).toMatchObject([{ name: 'Coast 2' }]);
 });
 
 test('disables saving when nothing is selected', async () => {

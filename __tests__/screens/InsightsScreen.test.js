@@ -9,6 +9,7 @@ import {
   resizeWindow,
   TABLET_SIZE
 } from '../support/renderApp';
+import { saveWithSuggestedName, getEditorHexes } from '../support/editor';
 
 const REPAIR_BUTTON = 'Make colors easier to tell apart';
 const BRICK = { hex: '#C8553D', name: 'Brick' };
@@ -29,12 +30,6 @@ async function renderInsights(fields, tab = 'Colors') {
       .palettesById.get(id)
       .colors.map((color) => color.hex);
   return { ...app, getStoredHexes };
-}
-
-async function saveInEditor() {
-  await pressButton('Save');
-  // The sheet that asks for the name has its own Save button.
-  await pressButton('Save');
 }
 
 describe('Colors', () => {
@@ -70,7 +65,7 @@ describe('Colors', () => {
 
   test('opens Photo mode for a photo palette', async () => {
     await renderInsights({ kind: 'photo', photoId: '0b9f6c1e-52d4-4a7b-9c3e-1f2a3b4c5d6e' });
-    await pressButton('Open the source photo');
+    await pressButton('Open photo');
     expect(await screen.findByRole('tab', { name: 'Photo' })).toBeSelected();
   });
 
@@ -98,7 +93,7 @@ describe('Check', () => {
     const { getStoredHexes } = await renderInsights({ colors: [ASH, PAPER] }, 'Check');
     await pressButton(/^Ash on Paper/);
     await pressButton('Use #767676 for the text');
-    await saveInEditor();
+    await saveWithSuggestedName();
     expect(getStoredHexes()).toEqual(['#767676', '#FFFFFF']);
   });
 
@@ -111,7 +106,7 @@ describe('Check', () => {
     const { getStoredHexes } = await renderInsights({ colors: [BRICK, MOSS] }, 'Check');
     await pressButton(REPAIR_BUTTON);
     await pressButton('Open in Edit');
-    await saveInEditor();
+    await saveWithSuggestedName();
     expect(isSeparated(getStoredHexes())).toBe(true);
   });
 
@@ -145,4 +140,30 @@ test('says so when the palette is deleted while it is open', async () => {
   const { container, palettes } = await renderInsights();
   await act(() => container.paletteStore.getState().deletePalette(palettes[0].id));
   expect(screen.getByText('This palette is gone')).toBeOnTheScreen();
+});
+
+describe('a repair that is open in the editor', () => {
+  const SIMILAR_HEXES = ['#C8553D', '#688F3A'];
+
+  async function openRepairInEditor() {
+    await renderInsights({ hexes: SIMILAR_HEXES }, 'Check');
+    await pressButton('Make colors easier to tell apart');
+    await pressButton('Open in Edit');
+  }
+
+  test('can be undone', async () => {
+    await openRepairInEditor();
+
+    await pressButton('Undo');
+
+    expect(getEditorHexes()).toEqual(SIMILAR_HEXES);
+  });
+
+  test('returns to Check when it is saved', async () => {
+    await openRepairInEditor();
+
+    await saveWithSuggestedName();
+
+    expect(screen.getByRole('tab', { name: 'Check' })).toBeSelected();
+  });
 });

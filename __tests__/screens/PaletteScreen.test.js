@@ -2,7 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LAYOUTS } from '../../constants/palette';
 import { fireCanvasGesture, getCanvasPaletteName, swipeCanvas } from '../support/canvas';
 import { createDraft } from '../support/drafts';
-import { flushUpdates, pressButton, pressTab, renderApp, restartApp } from '../support/renderApp';
+import {
+  flushUpdates,
+  pressButton,
+  pressByRole,
+  pressTab,
+  renderApp,
+  restartApp
+} from '../support/renderApp';
 
 async function openCanvas(cardName = /^Harbor at Dusk, /) {
   const app = await renderApp();
@@ -76,6 +83,17 @@ describe('paging', () => {
     expect(getCanvasPaletteName()).toBe('Harbor at Dusk');
   });
 
+  test('skips the palettes of a pack that was hidden', async () => {
+    await openCanvas();
+    await pressTab('Library');
+    await pressByRole('switch', 'Show Warm in Browse');
+    await pressTab('Palette');
+
+    await swipeCanvas('up');
+
+    expect(getCanvasPaletteName()).toBe('Glacier Milk');
+  });
+
   test('deleting the palette on the canvas shows the next one', async () => {
     await renderApp({ palettes: [createDraft({ name: 'Client Work' })] });
     await pressButton('More actions for Client Work');
@@ -101,6 +119,16 @@ test.each([
     expect(container.settingsStore.getState().defaultLayout).toBe(expectedLayout);
   }
 );
+
+test('the export sheet closes when its palette is deleted', async () => {
+  const { container, palettes } = await renderApp({ palettes: [createDraft()] });
+  await pressTab('Palette');
+  await pressButton('Export');
+
+  await act(() => container.paletteStore.getState().deletePalette(palettes[0].id));
+
+  expect(screen.queryByRole('heading', { name: 'Export' })).toBeNull();
+});
 
 test('a long press opens the editor', async () => {
   await openCanvas();

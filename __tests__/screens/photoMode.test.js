@@ -9,6 +9,7 @@ import {
   TRANSPARENT
 } from '../support/images';
 import { flushUpdates, pressButton, pressTab, renderApp } from '../support/renderApp';
+import { getLabeledHexes, getUserPalettes, performAccessibilityAction } from '../support/editor';
 
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
@@ -28,19 +29,15 @@ async function renderPhotoMode(bytes = GRAY_PHOTO) {
   const { container, services } = await renderApp({ initialUrl: 'fandeck://create' });
   await pressTab('Photo');
   await choosePhoto(services, bytes);
-  return { container, services, getPalettes: () => container.paletteStore.getState().userPalettes };
+  return { container, services, getPalettes: () => getUserPalettes(container) };
 }
 
 function listShownHexes() {
-  return screen
-    .getAllByLabelText(/^Copy #/)
-    .map((swatch) => swatch.props.accessibilityLabel.slice(-7));
+  return getLabeledHexes(/^Copy #/);
 }
 
 function movePoint(number, actionName) {
-  fireEvent(screen.getByLabelText(`Sample point ${number}`), 'accessibilityAction', {
-    nativeEvent: { actionName }
-  });
+  performAccessibilityAction(`Sample point ${number}`, actionName);
 }
 
 async function savePalette() {
@@ -132,6 +129,19 @@ test('saving a reopened palette updates the moved point and keeps the rest', asy
   expect(getPalettes()).toMatchObject([{ id, name, photoId, samplePoints: expectedPoints }]);
 });
 
+test('saving a reopened palette does not revert a later edit of it', async () => {
+  const { container, getPalettes } = await renderPhotoMode();
+  await savePalette();
+  const [original] = getPalettes();
+  await reopenPalette(original.name);
+  const colors = original.colors.slice(0, 2);
+  await act(() => container.paletteStore.getState().savePalette({ ...original, colors }));
+
+  await savePalette();
+
+  expect(getPalettes()).toMatchObject([{ name: 'Untitled 2' }, { id: original.id, colors }]);
+});
+
 test('another photo in a reopened palette saves as a new palette', async () => {
   const { services, getPalettes } = await renderPhotoMode();
   await savePalette();
@@ -184,18 +194,29 @@ test('an unreadable file leaves the open draft in place', async () => {
   expect(listShownHexes()).toEqual(hexes);
 });
 
-test('a slow photo shows progress and does not replace a later one', async () => {
-  const { services } = await renderPhotoMode(UNREADABLE_FILE);
-  const { photoFiles, links } = services;
-  let finishRead;
-  const slowRead = new Promise((resolve) => (finishRead = () => resolve(GRAY_PHOTO)));
-  jest.spyOn(photoFiles, 'readCachedBytes').mockReturnValueOnce(slowRead);
-  await choosePhoto(services, GRAY_PHOTO);
-  expect(screen.getByRole('progressbar', { name: 'Finding the colors…' })).toBeOnTheScreen();
+describe('a slow photo', () => {
+  async function chooseSlowPhoto() {
+    const { services } = await renderPhotoMode(UNREADABLE_FILE);
+    let finishRead;
+    const slowRead = new Promise((resolve) => (finishRead = () => resolve(GRAY_PHOTO)));
+    jest.spyOn(services.photoFiles, 'readCachedBytes').mockReturnValueOnce(slowRead);
+    await choosePhoto(services, GRAY_PHOTO);
+    return { ...services, finishRead };
+  }
 
-  const laterUri = photoFiles.addCachedFile(encodePng(createStripedImage([BLUE])));
-  await act(async () => links.emitUrl(`fandeck://photo?uri=${encodeURIComponent(laterUri)}`));
-  await act(async () => finishRead());
+  test('shows progress', async () => {
+    await chooseSlowPhoto();
 
-  expect(listShownHexes()).toContain('#1E3A5F');
+    expect(screen.getByRole('progressbar', { name: 'Finding the colors…' })).toBeOnTheScreen();
+  });
+
+  test('does not replace a later one', async () => {
+    const { photoFiles, links, finishRead } = await chooseSlowPhoto();
+    const laterUri = photoFiles.addCachedFile(encodePng(createStripedImage([BLUE])));
+    await act(async () => links.emitUrl(`fandeck://photo?uri=${encodeURIComponent(laterUri)}`));
+
+    await act(async () => finishRead());
+
+    expect(listShownHexes()).toContain('#1E3A5F');
+  });
 });

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createDraft } from '../support/drafts';
 import { getUserPalettes } from '../support/editor';
-import { pressButton, renderApp } from '../support/renderApp';
+import { doubleTapButton, pressButton, renderApp } from '../support/renderApp';
 
 async function renderSaveSheet(palettes) {
   const app = await renderApp({ initialUrl: 'fandeck://create', palettes });
@@ -48,12 +48,8 @@ test('accepts 60 characters that each take two UTF-16 code units', async () => {
 
 test('a double tap saves once', async () => {
   const { container } = await renderSaveSheet();
-  const saveButton = screen.getByRole('button', { name: 'Save' });
 
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await doubleTapButton('Save');
 
   expect(getUserPalettes(container)).toHaveLength(1);
 });

@@ -8,7 +8,7 @@ import { createFakeDatabase, sqlJsPromise } from './fakes/database';
 import { createFakeExportFiles } from './fakes/exportFiles';
 import { createFakeHinge } from './fakes/hinge';
 import { createFakeImportFiles } from './fakes/importFiles';
-import { createFakeLinks } from './fakes/links';
+import { createFakeLinks } from '../../dev/preview/standIns/createFakeLinks';
 import { createFakePhotoFiles } from './fakes/photoFiles';
 import { createFakeSearchIndex } from './fakes/searchIndex';
 import { createFakeSecureStorage } from './fakes/secureStorage';
@@ -96,4 +96,13 @@ export function pressButton(name) {
 
 export function pressTab(name) {
   return pressByRole('tab', name);
+}
+
+/** Presses twice, with no render between the presses. */
+export async function doubleTapButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }

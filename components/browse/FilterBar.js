@@ -16,7 +16,7 @@ function Divider() {
 }
 
 /** Active filters come first, so that they are always in view; then the scopes and other filters. */
-export default function FilterBar() {
+export default function FilterBar({ onSheetOpen }) {
   const { t } = useTranslation();
   const pagePadding = usePagePadding();
   const scrollRef = useRef(null);
@@ -26,6 +26,11 @@ export default function FilterBar() {
   const closeSheet = () => setSheet({ ...sheet, isVisible: false });
   const activeKeys = Object.keys(filters).filter((key) => filters[key] !== null);
   const inactiveKeys = Object.keys(filters).filter((key) => filters[key] === null);
+
+  function openSheet(key) {
+    setSheet({ key, isVisible: true });
+    onSheetOpen();
+  }
 
   function selectOption(value) {
     setFilter(sheet.key, value);
@@ -71,7 +76,7 @@ export default function FilterBar() {
             key={key}
             title={t(`browse.filters.${key}.chip`)}
             trailingIcon="chevron-down"
-            onPress={() => setSheet({ key, isVisible: true })}
+            onPress={() => openSheet(key)}
           />
         ))}
       </ScrollView>
@@ -87,6 +92,6 @@ export default function FilterBar() {
 }
 
 const styles = StyleSheet.create({
-  chips: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.md },
+  chips: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.sm },
   divider: { width: 1, height: 20 }
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
+import { usePaneShape } from '../../hooks/usePaneShape';
 import { useTheme } from '../../hooks/useTheme';
 import ColorDot from '../common/ColorDot';
 import ColorStrip from '../common/ColorStrip';
@@ -20,7 +21,8 @@ function OptionPicture({ option: { swatch, coverHexes, stripHexes, icon } }) {
 
 export default function FilterSheet({ options, onSelect, ...sheetProps }) {
   const { colors } = useTheme();
-  const columnCount = options.length === 4 ? 2 : 3;
+  const portraitColumnCount = options.length === 4 ? 2 : 3;
+  const columnCount = usePaneShape().isLandscape ? 2 * portraitColumnCount : portraitColumnCount;
   return (
     <Sheet {...sheetProps}>
       <View style={styles.grid}>

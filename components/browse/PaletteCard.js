@@ -2,16 +2,27 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { SIZES, SPACING, SPRING } from '../../constants/theme';
+import { RADIUS, SIZES, SPACING, SPRING } from '../../constants/theme';
+import { useCanvasStore } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { listHexes } from '../../libs/color/hex';
+import { getPaletteIdAtOffset } from '../../stores/canvasStore';
 import LikeButton from '../canvas/LikeButton';
 import ColorStrip from '../common/ColorStrip';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 
+export const CARD_MARGIN = SPACING.sm;
 const PRESSED_SCALE = 0.975;
 
 function PaletteCard({ palette, onOpen, onOpenMenu }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isSplit } = useWindowLayout();
+  const isOnCanvas = useCanvasStore(
+    (state) => isSplit && getPaletteIdAtOffset(state, 0) === palette.id
+  );
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const details = [
@@ -25,12 +36,14 @@ function PaletteCard({ palette, onOpen, onOpenMenu }) {
       <Pressable
         role="button"
         aria-label={[palette.name, ...details].join(', ')}
+        aria-selected={isOnCanvas}
         onPress={() => onOpen(palette)}
         onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
         onPressOut={() => scale.set(withSpring(1, SPRING))}
       >
         <Animated.View style={scaleStyle}>
-          <ColorStrip hexes={palette.colors.map((color) => color.hex)} />
+          <ColorStrip hexes={listHexes(palette.colors)} />
+          {isOnCanvas && <View style={[styles.ring, { borderColor: colors.text }]} />}
         </Animated.View>
         <View style={styles.caption}>
           <Text variant="headline" numberOfLines={2}>
@@ -58,7 +71,13 @@ function PaletteCard({ palette, onOpen, onOpenMenu }) {
 export default memo(PaletteCard);
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.sm },
+  card: { marginHorizontal: CARD_MARGIN, marginVertical: SPACING.xs },
+  ring: {
+    position: 'absolute',
+    inset: -SPACING.xs,
+    borderWidth: 2,
+    borderRadius: RADIUS.strip + SPACING.xs
+  },
   caption: {
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,

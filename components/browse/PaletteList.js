@@ -3,10 +3,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useOpenFromList } from '../../hooks/useOpenFromList';
+import { usePageColumns } from '../../hooks/usePageColumns';
 import { usePagePadding } from '../../hooks/usePagePadding';
+import { usePalette } from '../../hooks/usePalette';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import ExportSheet from '../export/ExportSheet';
-import PaletteCard from './PaletteCard';
+import PaletteCard, { CARD_MARGIN } from './PaletteCard';
 import PaletteMenuSheet from './PaletteMenuSheet';
 
 // By default FlashList would keep a newly saved palette above the top of the viewport.
@@ -17,10 +19,20 @@ const getPaletteId = (palette) => palette.id;
 /** Cards with their menus. The list scrolls to the top when `scrollResetKey` changes. */
 export default function PaletteList({ palettes, scrollResetKey, emptyState }) {
   const listRef = useRef(null);
-  const padding = { ...usePagePadding(), paddingBottom: useTabBarInset() };
+  const { isWide } = usePageColumns();
+  const { paddingLeft, paddingRight } = usePagePadding();
+  const padding = {
+    paddingLeft: paddingLeft - CARD_MARGIN,
+    paddingRight: paddingRight - CARD_MARGIN,
+    paddingBottom: useTabBarInset()
+  };
   const openPalette = useOpenFromList(palettes);
   // `palette` outlives `name`, so a closing sheet keeps its content.
   const [sheet, setSheet] = useState({ name: null, palette: null });
+  // A sync can change or delete the palette while its sheet is open.
+  const storedPalette = usePalette(sheet.palette?.id);
+  const sheetPalette = storedPalette ?? sheet.palette;
+  const sheetName = storedPalette ? sheet.name : null;
   const showSheet = (name) => setSheet(({ palette }) => ({ name, palette }));
   const openMenu = useCallback((palette) => setSheet({ name: 'menu', palette }), []);
 
@@ -47,6 +59,7 @@ export default function PaletteList({ palettes, scrollResetKey, emptyState }) {
         <FlashList
           ref={listRef}
           data={palettes}
+          numColumns={isWide ? 2 : 1}
           renderItem={renderItem}
           keyExtractor={getPaletteId}
           maintainVisibleContentPosition={CONTENT_POSITION}
@@ -55,17 +68,17 @@ export default function PaletteList({ palettes, scrollResetKey, emptyState }) {
           contentContainerStyle={padding}
         />
       )}
-      {sheet.palette && (
+      {sheetPalette && (
         <>
           <PaletteMenuSheet
-            palette={sheet.palette}
-            isVisible={sheet.name === 'menu'}
+            palette={sheetPalette}
+            isVisible={sheetName === 'menu'}
             onExport={() => showSheet('export')}
             onClose={() => showSheet(null)}
           />
           <ExportSheet
-            palette={sheet.palette}
-            isVisible={sheet.name === 'export'}
+            palette={sheetPalette}
+            isVisible={sheetName === 'export'}
             onClose={() => showSheet(null)}
           />
         </>

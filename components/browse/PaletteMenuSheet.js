@@ -4,6 +4,8 @@ import { ROUTES } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeletePalette } from '../../hooks/useDeletePalette';
 import { useLike } from '../../hooks/useLike';
+import { usePaneShape } from '../../hooks/usePaneShape';
+import { listHexes } from '../../libs/color/hex';
 import ColorStrip from '../common/ColorStrip';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
@@ -12,6 +14,7 @@ export default function PaletteMenuSheet({ palette, isVisible, onExport, onClose
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
   const { isLiked, toggleLike } = useLike(palette.id);
+  const { isLandscape } = usePaneShape();
   const deletePalette = useDeletePalette();
 
   function closeAndRun(action) {
@@ -24,17 +27,17 @@ export default function PaletteMenuSheet({ palette, isVisible, onExport, onClose
 
   return (
     <Sheet isVisible={isVisible} title={palette.name} onClose={onClose}>
-      <ColorStrip hexes={palette.colors.map((color) => color.hex)} height={56} />
+      {!isLandscape && <ColorStrip hexes={listHexes(palette.colors)} height={56} />}
       <View>
         <ListRow
-          icon="pencil-outline"
+          icon="create-outline"
           title={t('common.edit')}
           onPress={() => closeAndRun(openEditor)}
         />
         {palette.photoId && (
           <ListRow
             icon="image-outline"
-            title={t('browse.openPhoto')}
+            title={t('common.openSourcePhoto')}
             onPress={() => closeAndRun(openPhoto)}
           />
         )}

@@ -15,7 +15,8 @@ import LikeButton from './LikeButton';
 export default function PaletteBar({ palette }) {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
-  const [isExportVisible, setIsExportVisible] = useState(false);
+  // An id and not a flag, so the sheet closes when a sync deletes its palette.
+  const [exportedId, setExportedId] = useState(null);
 
   return (
     <FloatingBar edge="top">
@@ -33,7 +34,7 @@ export default function PaletteBar({ palette }) {
       <IconButton
         icon="share-outline"
         label={t('common.export')}
-        onPress={() => setIsExportVisible(true)}
+        onPress={() => setExportedId(palette.id)}
       />
       <IconButton
         icon="play-outline"
@@ -42,8 +43,8 @@ export default function PaletteBar({ palette }) {
       />
       <ExportSheet
         palette={palette}
-        isVisible={isExportVisible}
-        onClose={() => setIsExportVisible(false)}
+        isVisible={exportedId === palette.id}
+        onClose={() => setExportedId(null)}
       />
     </FloatingBar>
   );

@@ -1,20 +1,10 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Rect } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
 import { computeShapes } from '../../libs/layout/computeShapes';
+import Shape from './Shape';
 import Swatch from './Swatch';
-
-// Each rectangle extends under the next ones, so that antialiasing leaves no seam.
-const OVERLAP = 1;
-
-export function Shape({ shape: { type, x, y, width, height }, fill, outline }) {
-  if (type === 'rect') {
-    return <Rect x={x} y={y} width={width + OVERLAP} height={height + OVERLAP} fill={fill} />;
-  }
-  const radius = width / 2;
-  return <Circle cx={x + radius} cy={y + radius} r={radius} fill={fill} stroke={outline} />;
-}
 
 /** Draws `palette` in `layout`. With `swatchActions` (see useSwatchActions) each color is a button. */
 function PaletteCanvas({

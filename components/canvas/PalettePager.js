@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useCanvasActions, useSwatchActions } from '../../hooks/useCanvasActions';
+import { useCanvasActions } from '../../hooks/useCanvasActions';
 import { usePagerGesture } from '../../hooks/usePagerGesture';
 import { useCanvasPalette } from '../../hooks/usePalette';
 import { useCanvasStore, useSettingsStore } from '../../hooks/useStores';
+import { useSwatchActions } from '../../hooks/useSwatchActions';
 import { usePane } from '../../hooks/useWindowLayout';
 import CrossFade from '../common/CrossFade';
+import TapGuard from '../common/TapGuard';
 import PaletteCanvas from './PaletteCanvas';
 
 // Both neighbors are mounted, so a swipe reveals a page that is already drawn.
@@ -58,6 +60,7 @@ export default function PalettePager({ insets }) {
             swatchActions={swatchActions}
           />
         ))}
+        <TapGuard />
       </View>
     </GestureDetector>
   );

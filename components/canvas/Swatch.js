@@ -33,7 +33,7 @@ export default function Swatch({ color, shape, layout, actions }) {
       label={t('canvas.swatch', {
         name,
         hex,
-        description: describeColor(hex),
+        description: describeColor(hex, t),
         rgb: formatRgbReadout(hex)
       })}
       accessibilityHint={t('canvas.swatchHint')}

@@ -5,7 +5,6 @@ import Text from './Text';
 
 const TONES = {
   accent: { background: 'accent', foreground: 'onAccent' },
-  neutral: { background: 'controlBackground', foreground: 'text' },
   success: { background: 'successSoft', foreground: 'success' },
   warning: { background: 'warningSoft', foreground: 'warning' }
 };

@@ -6,13 +6,11 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `background` is the token when not selected: pass 'controlBackground' on a sheet or a card. */
 export default function Chip({
   title,
   label = title,
   swatch,
   trailingIcon,
-  background = 'surface',
   isSelected = false,
   ...props
 }) {
@@ -20,7 +18,7 @@ export default function Chip({
   const foreground = isSelected ? 'background' : 'text';
   return (
     <Touchable label={label} aria-selected={isSelected} style={styles.target} {...props}>
-      <View style={[styles.chip, { backgroundColor: colors[isSelected ? 'text' : background] }]}>
+      <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
         {swatch && (
           <ColorDot hex={swatch} style={isSelected && { borderColor: colors.background }} />
         )}

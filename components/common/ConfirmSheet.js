@@ -9,22 +9,19 @@ export default function ConfirmSheet({
   message,
   confirmTitle,
   cancelTitle,
-  isBusy,
   onConfirm,
-  onClose,
-  children
+  onClose
 }) {
   const { t } = useTranslation();
   const buttons = (
     <>
-      <Button title={confirmTitle} isBusy={isBusy} onPress={onConfirm} />
+      <Button title={confirmTitle} onPress={onConfirm} />
       <Button title={cancelTitle ?? t('common.cancel')} variant="secondary" onPress={onClose} />
     </>
   );
   return (
     <Sheet isVisible={isVisible} title={title} footer={buttons} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
-      {children}
     </Sheet>
   );
 }

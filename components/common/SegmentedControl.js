@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { TAB_LIST_PROPS } from './tabListProps';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -10,7 +11,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
   const selectedStyle = { backgroundColor: colors.controlSelected, boxShadow: SHADOWS.control };
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.controlBackground }, style]}
     >

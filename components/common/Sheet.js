@@ -12,7 +12,8 @@ import SheetOverlay from './SheetOverlay';
  * above it and the share sheet can open from it. Its content unmounts after it closes.
  *
  * Other props: `title`, `subtitle`, `label` (without a title), a fixed `footer`, `hasBackdrop`
- * (false leaves the screen behind it undimmed), `isScrollEnabled` and `onHeightChange(height)`.
+ * (false leaves the screen behind it undimmed), `backdropTop` (the screen above it stays
+ * interactive) and `onHeightChange(height)`.
  */
 export default function Sheet({ isVisible, onClose, ...props }) {
   const sheetId = useId();

@@ -24,6 +24,7 @@ export default function SheetOverlay({
   pane,
   isVisible,
   hasBackdrop = true,
+  backdropTop = 0,
   title,
   label = title,
   onClose,
@@ -50,13 +51,13 @@ export default function SheetOverlay({
       aria-hidden={!isVisible}
       onAccessibilityEscape={onClose}
       // A closing sheet absorbs touches, so the second tap of a double tap does nothing.
-      style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
+      style={[StyleSheet.absoluteFill, isVisible ? styles.open : styles.closing]}
     >
       <Pressable
         aria-hidden
         tabIndex={-1}
         onPress={handleBackdropPress}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, { top: backdropTop }]}
       >
         {hasBackdrop && (
           <Animated.View
@@ -79,6 +80,7 @@ export default function SheetOverlay({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  open: { pointerEvents: 'box-none' },
   closing: { pointerEvents: 'box-only' },
   panelContainer: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' }
 });

@@ -18,7 +18,7 @@ import Touchable from './Touchable';
 
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 800;
-export const SHEET_PADDING = 20;
+const SHEET_PADDING = 20;
 
 /** The surface of a Sheet. `progress` runs from 0 (closed) to 1 (open). It drags by its header. */
 export default function SheetPanel({
@@ -26,7 +26,6 @@ export default function SheetPanel({
   title,
   subtitle,
   footer,
-  isScrollEnabled = true,
   onClose,
   onHeightChange,
   children
@@ -93,7 +92,6 @@ export default function SheetPanel({
         </View>
       </GestureDetector>
       <ScrollView
-        scrollEnabled={isScrollEnabled}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}

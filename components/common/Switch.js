@@ -8,7 +8,7 @@ const TRACK = { width: 51, height: 31, padding: 2 };
 const THUMB_SIZE = TRACK.height - 2 * TRACK.padding;
 const THUMB_TRAVEL = TRACK.width - TRACK.height;
 
-export default function Switch({ label, value, onValueChange, isDisabled }) {
+export default function Switch({ label, value, onValueChange }) {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }]
@@ -18,7 +18,6 @@ export default function Switch({ label, value, onValueChange, isDisabled }) {
       role="switch"
       label={label}
       aria-checked={value}
-      isDisabled={isDisabled}
       onPress={() => onValueChange(!value)}
       style={styles.target}
     >

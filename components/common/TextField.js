@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { FONTS, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import Text from './Text';
@@ -17,13 +17,23 @@ export default function TextField({
   style,
   fieldStyle,
   inputStyle,
+  onFocus,
   ...props
 }) {
   const { colors, isDark } = useTheme();
+  const inputRef = useRef(null);
 
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
   }, [error]);
+
+  function handleFocus(event) {
+    // iOS ignores selectTextOnFocus for a tap and for autoFocus.
+    if (props.selectTextOnFocus && Platform.OS === 'ios') {
+      inputRef.current.setSelection(0, props.value.length);
+    }
+    onFocus?.(event);
+  }
 
   const colorStyle = {
     backgroundColor: colors.controlBackground,
@@ -39,11 +49,14 @@ export default function TextField({
       <View style={[styles.field, trailing && styles.fieldWithTrailing, colorStyle, fieldStyle]}>
         {leading}
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          disableFullscreenUI
           maxFontSizeMultiplier={2}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          onFocus={handleFocus}
           style={[styles.input, { color: colors.text }, inputStyle]}
           {...props}
         />

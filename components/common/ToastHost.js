@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { FIXED_COLORS, PAGE_MARGIN, SHADOWS, SIZES, SPACING } from '../../constants/theme';
 import { useBarInsets } from '../../hooks/useBarInsets';
@@ -43,12 +43,17 @@ export default function ToastHost() {
   // The library's own animation drops a message that arrives while the previous one is hiding.
   return (
     <Pane rect={canvasPane}>
-      <FlashMessage position="bottom" animated={false} MessageComponent={Toast} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <FlashMessage position="bottom" animated={false} MessageComponent={Toast} />
+        </View>
+      </KeyboardAvoidingView>
     </Pane>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1, pointerEvents: 'box-none' },
   container: { alignItems: 'center', paddingHorizontal: PAGE_MARGIN, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',

@@ -2,15 +2,15 @@ import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useGenerator } from '../../hooks/useGenerator';
-import { useMeasuredHeight } from '../../hooks/useMeasuredHeight';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { usePaneShape } from '../../hooks/usePaneShape';
 import { usePaletteStore } from '../../hooks/useStores';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
+import SavePaletteSheet from '../editor/SavePaletteSheet';
 import ColorPickerSheet from '../picker/ColorPickerSheet';
 import GenerateControls from './GenerateControls';
 import GeneratedPreview from './GeneratedPreview';
-import SavePaletteSheet from './SavePaletteSheet';
 
 /** `request` holds the Create route's params. */
 export default function GenerateMode({ request }) {
@@ -20,10 +20,10 @@ export default function GenerateMode({ request }) {
   const generator = useGenerator(request);
   const savePalette = usePaletteStore((state) => state.savePalette);
   const scrollViewRef = useRef(null);
-  const [modeHeight, handleLayout] = useMeasuredHeight();
+  const [{ height: modeHeight }, handleLayout] = useMeasuredSize();
   const [pickerInset, setPickerInset] = useState(0);
   const [isPicking, setIsPicking] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
+  const [isSaveSheetVisible, setIsSaveSheetVisible] = useState(false);
 
   function openPicker() {
     if (!isLandscape) scrollViewRef.current.scrollTo({ y: 0 });
@@ -60,7 +60,7 @@ export default function GenerateMode({ request }) {
         <GenerateControls
           generator={generator}
           onPickBaseColor={openPicker}
-          onSave={() => setIsSaving(true)}
+          onSave={() => setIsSaveSheetVisible(true)}
         />
       </ScrollView>
       <ColorPickerSheet
@@ -71,10 +71,10 @@ export default function GenerateMode({ request }) {
         onClose={closePicker}
       />
       <SavePaletteSheet
-        isVisible={isSaving}
+        isVisible={isSaveSheetVisible}
         colors={colors}
         onSave={(name) => savePalette({ name, colors, kind: 'generated', harmony, baseColor })}
-        onClose={() => setIsSaving(false)}
+        onClose={() => setIsSaveSheetVisible(false)}
       />
     </View>
   );

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../../constants/theme';
-import { useMeasuredHeight } from '../../hooks/useMeasuredHeight';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { computeRowHeights } from '../../libs/editor/computeRowHeights';
 import GeneratedRow from './GeneratedRow';
-import PreviewFrame from './PreviewFrame';
+import ModeFrame from './ModeFrame';
 
 /** While `isPicking`, the rows compress into the `uncoveredHeight` above the picker. */
 export default function GeneratedPreview({
@@ -13,7 +13,7 @@ export default function GeneratedPreview({
   onToggleLock,
   style
 }) {
-  const [frameHeight, handleLayout] = useMeasuredHeight();
+  const [{ height: frameHeight }, handleLayout] = useMeasuredSize();
   // Mono has no base row.
   const baseIndex = Math.max(
     0,
@@ -27,7 +27,7 @@ export default function GeneratedPreview({
 
   const frameStyle = { minHeight: rows.length * SIZES.touchTarget };
   return (
-    <PreviewFrame onLayout={handleLayout} style={[frameStyle, style]}>
+    <ModeFrame onLayout={handleLayout} style={[frameStyle, style]}>
       <View style={StyleSheet.absoluteFill}>
         {rows.map((row, index) => (
           <GeneratedRow
@@ -39,7 +39,7 @@ export default function GeneratedPreview({
         ))}
         <View style={[styles.remainder, { backgroundColor: rows.at(-1).hex }]} />
       </View>
-    </PreviewFrame>
+    </ModeFrame>
   );
 }
 

@@ -7,7 +7,7 @@ import { describeColor } from '../../libs/color/describeColor';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 import ColorRow, { MIN_READOUT_ROW_HEIGHT } from '../editor/ColorRow';
-import { FRAME_ROW_PADDING } from './PreviewFrame';
+import { FRAME_ROW_PADDING } from './ModeFrame';
 
 /** One generated color, with its hue offset and its lock. A tap copies the hex. */
 export default function GeneratedRow({ row, height, onToggleLock }) {
@@ -49,8 +49,8 @@ export default function GeneratedRow({ row, height, onToggleLock }) {
       hex={hex}
       height={height}
       padding={FRAME_ROW_PADDING}
-      label={t('editor.generate.copyRow', { hex })}
-      accessibilityHint={describeColor(hex)}
+      label={t('common.copyHex', { hex })}
+      accessibilityHint={describeColor(hex, t)}
       onPress={() => copyText(hex, { swatch: hex })}
     >
       {height >= MIN_READOUT_ROW_HEIGHT && controls}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useMeasuredHeight } from '../../hooks/useMeasuredHeight';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { usePaletteEditor } from '../../hooks/usePaletteEditor';
 import { usePaneShape } from '../../hooks/usePaneShape';
@@ -12,8 +12,8 @@ import { applyDraft } from '../../libs/editor/draft';
 import Button from '../common/Button';
 import EditorTools from '../editor/EditorTools';
 import PaletteEditor from '../editor/PaletteEditor';
-import PreviewFrame, { FRAME_ROW_PADDING } from './PreviewFrame';
-import SavePaletteSheet from './SavePaletteSheet';
+import SavePaletteSheet from '../editor/SavePaletteSheet';
+import ModeFrame, { FRAME_ROW_PADDING } from './ModeFrame';
 import ToolGroup from './ToolGroup';
 
 const INITIAL_PALETTE = {
@@ -28,9 +28,9 @@ export default function ManualMode() {
   const paddingBottom = useTabBarInset();
   const editor = usePaletteEditor(INITIAL_PALETTE);
   const savePalette = usePaletteStore((state) => state.savePalette);
-  const [modeHeight, handleModeLayout] = useMeasuredHeight();
-  const [frameHeight, handleFrameLayout] = useMeasuredHeight();
-  const [isSaving, setIsSaving] = useState(false);
+  const [{ height: modeHeight }, handleModeLayout] = useMeasuredSize();
+  const [{ height: frameHeight }, handleFrameLayout] = useMeasuredSize();
+  const [isSaveSheetVisible, setIsSaveSheetVisible] = useState(false);
 
   async function saveDraft(name) {
     const palette = await savePalette({ ...applyDraft(INITIAL_PALETTE, editor.draft), name });
@@ -43,29 +43,29 @@ export default function ManualMode() {
       onLayout={handleModeLayout}
       style={[styles.mode, isLandscape && styles.row, pagePadding, { paddingBottom }]}
     >
-      <PreviewFrame onLayout={handleFrameLayout}>
+      <ModeFrame onLayout={handleFrameLayout}>
         <PaletteEditor
           editor={editor}
           height={frameHeight}
           bottomOffset={modeHeight - frameHeight}
           rowPadding={FRAME_ROW_PADDING}
         />
-      </PreviewFrame>
+      </ModeFrame>
       <View style={[styles.actions, !isLandscape && styles.row]}>
         <ToolGroup>
           <EditorTools editor={editor} />
         </ToolGroup>
         <Button
           title={t('common.save')}
-          onPress={() => setIsSaving(true)}
+          onPress={() => setIsSaveSheetVisible(true)}
           style={!isLandscape && styles.save}
         />
       </View>
       <SavePaletteSheet
-        isVisible={isSaving}
+        isVisible={isSaveSheetVisible}
         colors={editor.draft.rows}
         onSave={saveDraft}
-        onClose={() => setIsSaving(false)}
+        onClose={() => setIsSaveSheetVisible(false)}
       />
     </View>
   );

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useBarInsets } from '../../hooks/useBarInsets';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
+import { useLeaveEditor } from '../../hooks/useLeaveEditor';
 import { usePalette } from '../../hooks/usePalette';
 import { usePaneShape } from '../../hooks/usePaneShape';
 import { usePaletteStore } from '../../hooks/useStores';
@@ -16,16 +17,17 @@ import { truncateName } from '../../libs/palette/names';
 import CanvasStatusBar from '../canvas/CanvasStatusBar';
 import ConfirmSheet from '../common/ConfirmSheet';
 import FloatingBar from '../common/FloatingBar';
-import SavePaletteSheet from '../create/SavePaletteSheet';
 import EditorTools from './EditorTools';
 import EditorTopBar from './EditorTopBar';
 import PaletteEditor from './PaletteEditor';
 import RenameSheet from './RenameSheet';
+import SavePaletteSheet from './SavePaletteSheet';
 
 /** Edits `palette` edge to edge, with its rows where the canvas draws its stripes. */
 export default function EditorPane({ palette, editor }) {
   const { t } = useTranslation();
   const { goBack } = useAppNavigation();
+  const leaveEditor = useLeaveEditor(palette);
   const { height } = usePane();
   const { isLandscape } = usePaneShape();
   const { contentInsets } = useBarInsets();
@@ -48,6 +50,17 @@ export default function EditorPane({ palette, editor }) {
     left: contentInsets.left + SPACING.xl,
     right: contentInsets.right + SPACING.md
   };
+  function showSheet(sheetName) {
+    editor.closePicker();
+    setOpenSheet(sheetName);
+  }
+
+  function getSaveSubtitle() {
+    if (isCurated) return t('editor.save.curatedCopy');
+    const isOutdated = storedPalette && storedPalette.updatedAt !== palette.updatedAt;
+    return isOutdated ? t('editor.save.changedElsewhere') : null;
+  }
+
   return (
     <>
       <CanvasStatusBar hex={draft.rows[0].hex} />
@@ -61,8 +74,8 @@ export default function EditorPane({ palette, editor }) {
         <EditorTopBar
           name={name}
           onCancel={goBack}
-          onRename={() => setOpenSheet('rename')}
-          onSave={() => setOpenSheet('save')}
+          onRename={() => showSheet('rename')}
+          onSave={() => showSheet('save')}
         />
       )}
       {!isPicking && (
@@ -80,10 +93,11 @@ export default function EditorPane({ palette, editor }) {
       />
       <SavePaletteSheet
         isVisible={openSheet === 'save'}
-        subtitle={isCurated && t('editor.save.curatedCopy')}
+        subtitle={getSaveSubtitle()}
         initialName={hasCuratedName ? truncateName(name, t('editor.name.copySuffix')) : name}
         colors={draft.rows}
         onSave={(savedName) => savePalette({ ...applyDraft(palette, draft), name: savedName })}
+        onSaved={leaveEditor}
         onClose={closeSheet}
       />
       <ConfirmSheet
@@ -91,7 +105,7 @@ export default function EditorPane({ palette, editor }) {
         title={t('editor.discard.title')}
         message={t('editor.discard.message')}
         confirmTitle={t('editor.discard.confirm')}
-        cancelTitle={t('editor.discard.cancel')}
+        cancelTitle={t('common.keepEditing')}
         onConfirm={goBack}
         onClose={closeSheet}
       />

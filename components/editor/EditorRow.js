@@ -89,7 +89,7 @@ export default function EditorRow({
     <DragArea
       listGesture={listGesture}
       activationDistance={ROW_DRAG_DISTANCE}
-      isEnabled={!isListScrollable}
+      isEnabled={!isListScrollable && editor.pickerRow === null}
       style={isDragged && styles.dragged}
     >
       <ColorRow
@@ -97,7 +97,7 @@ export default function EditorRow({
         height={height}
         padding={padding}
         label={t('editor.rows.edit', { position, hex: row.hex })}
-        accessibilityHint={describeColor(row.hex)}
+        accessibilityHint={describeColor(row.hex, t)}
         accessibilityActions={moveActions.filter(
           ({ name }) => editor.draft.rows[targetIndexes[name]]
         )}

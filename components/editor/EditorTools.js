@@ -16,7 +16,7 @@ export default function EditorTools({ editor }) {
       <HistoryButtons history={editor.history} />
       <View style={styles.counter}>
         <Text
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="small"
           color="textSecondary"
           maxFontSizeMultiplier={1.4}

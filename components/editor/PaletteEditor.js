@@ -43,6 +43,7 @@ export default function PaletteEditor({
       <ColorPickerSheet
         isVisible={isPicking}
         hex={editor.pickerRow?.hex}
+        backdropTop={insets.top}
         onChange={editor.pickColor}
         onInsetChange={setPickerInset}
         onClose={editor.closePicker}

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { usePaneShape } from '../../hooks/usePaneShape';
+import { listHexes } from '../../libs/color/hex';
 import Card from '../common/Card';
 import ColorStrip from '../common/ColorStrip';
 import Text from '../common/Text';
@@ -16,7 +17,7 @@ export default function CodePreview({ palette, code, isWrapped }) {
   return (
     <Card style={styles.card}>
       <ColorStrip
-        hexes={palette.colors.map((color) => color.hex)}
+        hexes={listHexes(palette.colors)}
         height={isShort ? 16 : 44}
         radius={SPACING.md}
         style={styles.strip}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_PDF_PAGE_COUNT } from '../../constants/export';
 import { SIZES, SPACING } from '../../constants/theme';
 import { SCOPES } from '../../libs/palette/scopes';
+import ChipGroup from '../common/ChipGroup';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import ChipGroup from './ChipGroup';
 
 function TextButton({ title, label = title, ...props }) {
   return (
@@ -24,7 +24,7 @@ export default function PdfListHeader({ selection }) {
   const selectAllTitle =
     listedPalettes.length > MAX_PDF_PAGE_COUNT
       ? t('export.pdf.selectUpToLimit', { count: MAX_PDF_PAGE_COUNT })
-      : t('export.pdf.selectAll');
+      : t('common.selectAll');
   return (
     <>
       <ChipGroup

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { listHexes } from '../../libs/color/hex';
 import ColorStrip from '../common/ColorStrip';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -28,7 +29,7 @@ export default function PdfPaletteRow({ palette, pageNumber, onToggle }) {
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
       <ColorStrip
-        hexes={palette.colors.map((color) => color.hex)}
+        hexes={listHexes(palette.colors)}
         height={44}
         radius={RADIUS.tile}
         style={styles.strip}

@@ -1,7 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { FONTS } from '../../constants/theme';
 import { getLabelColor } from '../../libs/color/contrast';
-import { formatRgbReadout } from '../../libs/color/hex';
+import { formatRgbReadout, listHexes } from '../../libs/color/hex';
 import ImageText from './ImageText';
 import PosterFrame, { POSTER_DESIGN_WIDTH } from './PosterFrame';
 
@@ -33,7 +33,7 @@ function splitIntoRows(hexes, isPortrait) {
 export default function PhotoPoster({ palette, photoSource, width, onLoad, onError }) {
   const scale = width / POSTER_DESIGN_WIDTH;
   const isPortrait = photoSource.height > photoSource.width;
-  const hexes = palette.colors.map((color) => color.hex);
+  const hexes = listHexes(palette.colors);
   return (
     <PosterFrame name={palette.name} scale={scale}>
       <View style={isPortrait ? styles.row : styles.fill}>

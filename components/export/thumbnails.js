@@ -2,18 +2,16 @@ import { Dimensions, Image, StyleSheet, View } from 'react-native';
 import { FONTS, LIGHT_COLORS, SHADOWS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { getLabelColor } from '../../libs/color/contrast';
+import { listHexes } from '../../libs/color/hex';
 import ColorStrip from '../common/ColorStrip';
 import Icon from '../common/Icon';
+import RoundedFrame from '../common/RoundedFrame';
 import ImageText from './ImageText';
 import Wallpaper from './Wallpaper';
 
 const WIDTH = 80;
 const HEIGHT = 100;
 const CORNER_RADIUS = SPACING.sm;
-
-function listHexes(palette) {
-  return palette.colors.map((color) => color.hex);
-}
 
 function renderHexLabel(hex) {
   return (
@@ -29,7 +27,7 @@ export function PosterThumbnail({ palette }) {
   return (
     <ColorStrip
       isVertical
-      hexes={listHexes(palette)}
+      hexes={listHexes(palette.colors)}
       height={HEIGHT}
       radius={CORNER_RADIUS}
       renderSwatch={renderHexLabel}
@@ -46,26 +44,24 @@ export function PhotoPosterThumbnail({ palette, photoSource }) {
         <Icon name="image-outline" />
         {photoSource && <Image source={{ uri: photoSource.uri }} style={StyleSheet.absoluteFill} />}
       </View>
-      <ColorStrip hexes={listHexes(palette)} height={28} radius={0} />
+      <ColorStrip hexes={listHexes(palette.colors)} height={28} radius={0} />
     </View>
   );
 }
 
 export function WallpaperThumbnail({ palette, layout }) {
-  const { colors } = useTheme();
   const screen = Dimensions.get('screen');
   const scale = Math.min(WIDTH / screen.width, HEIGHT / screen.height);
   return (
     <View style={[styles.frame, styles.centered]}>
-      <View style={styles.screen}>
+      <RoundedFrame radius={CORNER_RADIUS}>
         <Wallpaper
           palette={palette}
           layout={layout}
           width={screen.width * scale}
           height={screen.height * scale}
         />
-        <View style={[styles.screenOutline, { borderColor: colors.border }]} />
-      </View>
+      </RoundedFrame>
     </View>
   );
 }
@@ -81,7 +77,7 @@ export function PdfThumbnail({ palette }) {
       >
         {palette.name}
       </ImageText>
-      <ColorStrip isVertical hexes={listHexes(palette)} height={70} radius={2} />
+      <ColorStrip isVertical hexes={listHexes(palette.colors)} height={70} radius={2} />
     </View>
   );
 }
@@ -92,8 +88,6 @@ const styles = StyleSheet.create({
   hexLabel: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.sm },
   photoPoster: { borderRadius: CORNER_RADIUS, overflow: 'hidden' },
   photo: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  screen: { borderRadius: CORNER_RADIUS, overflow: 'hidden' },
-  screenOutline: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: CORNER_RADIUS },
   page: {
     justifyContent: 'center',
     gap: 2,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_COLOR_COUNT } from '../../constants/palette';
 import { RADIUS, SPACING } from '../../constants/theme';
+import { listHexes } from '../../libs/color/hex';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
 import ColorStrip from '../common/ColorStrip';
@@ -12,7 +13,7 @@ import Touchable from '../common/Touchable';
 /** One of several palettes in a review, as a checkbox. */
 export default function DraftCard({ draft, isSelected, onToggle }) {
   const { t } = useTranslation();
-  const hexes = draft.colors.map((color) => color.hex);
+  const hexes = listHexes(draft.colors);
   const details =
     hexes.length < MIN_COLOR_COUNT
       ? t('import.opensEditor')

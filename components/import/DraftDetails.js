@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
 import { getColorName } from '../../libs/color/colorName';
 import { getLabelColor } from '../../libs/color/contrast';
-import { formatRgbReadout } from '../../libs/color/hex';
+import { formatRgbReadout, listHexes } from '../../libs/color/hex';
 import ColorStrip from '../common/ColorStrip';
 import Text from '../common/Text';
 
@@ -34,7 +34,7 @@ export default function DraftDetails({ draft: { colors } }) {
   return (
     <ColorStrip
       isVertical
-      hexes={colors.map((color) => color.hex)}
+      hexes={listHexes(colors)}
       height={Math.max(colors.length * SIZES.button * fontScale, MIN_STRIP_HEIGHT)}
       renderSwatch={renderSwatch}
     />

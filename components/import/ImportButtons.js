@@ -11,7 +11,11 @@ export default function ImportButtons() {
   return (
     <View style={styles.row}>
       {isReading && (
-        <ActivityIndicator aria-label={t('import.reading')} color={colors.textSecondary} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('import.reading')}
+          color={colors.textSecondary}
+        />
       )}
       <IconButton
         icon="clipboard-outline"

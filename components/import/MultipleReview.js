@@ -15,7 +15,7 @@ export default function MultipleReview({ drafts, groups, fileName }) {
     <Button
       isCompact
       variant="secondary"
-      title={t(review.isAllSelected ? 'import.selectNone' : 'import.selectAll')}
+      title={t(review.isAllSelected ? 'import.selectNone' : 'common.selectAll')}
       onPress={review.toggleAllDrafts}
     />
   );
@@ -25,7 +25,7 @@ export default function MultipleReview({ drafts, groups, fileName }) {
       <Button
         title={
           review.opensEditorOnly
-            ? t('import.openInEditor')
+            ? t('common.openInEditor')
             : t('import.save', { count: review.savableCount })
         }
         isBusy={review.status === 'saving'}

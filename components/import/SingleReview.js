@@ -5,7 +5,7 @@ import { ROUTES } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePaletteStore } from '../../hooks/useStores';
 import Button from '../common/Button';
-import SavePaletteSheet from '../create/SavePaletteSheet';
+import SavePaletteSheet from '../editor/SavePaletteSheet';
 import DraftDetails from './DraftDetails';
 import ImportSummary from './ImportSummary';
 import ReviewLayout from './ReviewLayout';
@@ -20,7 +20,7 @@ export default function SingleReview({ draft, groups, fileName }) {
   const footer =
     draft.colors.length < MIN_COLOR_COUNT ? (
       <Button
-        title={t('import.openInEditor')}
+        title={t('common.openInEditor')}
         onPress={() => openScreen(ROUTES.editor, { palette: draft })}
       />
     ) : (

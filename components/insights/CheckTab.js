@@ -1,3 +1,4 @@
+import { listHexes } from '../../libs/color/hex';
 import ColorVisionSection from './ColorVisionSection';
 import ContrastSection from './ContrastSection';
 import TabPage from './TabPage';
@@ -5,7 +6,7 @@ import TabPage from './TabPage';
 /** `onEdit(hexes)` opens the palette in the editor with those colors. */
 export default function CheckTab({ colors, onEdit }) {
   // A sync can change the colors under an open sheet, whose pair or repair is then out of date.
-  const key = colors.map((color) => color.hex).join();
+  const key = listHexes(colors).join();
   return (
     <TabPage key={key}>
       <ContrastSection colors={colors} onEdit={onEdit} />

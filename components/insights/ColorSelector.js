@@ -21,7 +21,10 @@ export default function ColorSelector({ colors, selectedIndex, onSelect }) {
         <Touchable
           key={index}
           role="radio"
-          label={t('insights.colors.swatchLabel', { name: label, description: describeColor(hex) })}
+          label={t('insights.colors.swatchLabel', {
+            name: label,
+            description: describeColor(hex, t)
+          })}
           aria-checked={index === selectedIndex}
           onPress={() => onSelect(index)}
           style={[styles.target, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}

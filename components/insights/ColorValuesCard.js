@@ -30,7 +30,7 @@ export default function ColorValuesCard({ color: { hex, name } }) {
           {name}
         </Text>
         <Text variant="small" color={labelColor}>
-          {describeColor(hex)}
+          {describeColor(hex, t)}
         </Text>
       </View>
       {VALUE_FORMATS.map((formatId, index) => {

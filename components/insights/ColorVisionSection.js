@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { usePaneShape } from '../../hooks/usePaneShape';
 import { SIMULATIONS } from '../../libs/color/colorVision';
+import { listHexes } from '../../libs/color/hex';
 import { separateColors } from '../../libs/insights/separateColors';
 import { isSeparated } from '../../libs/insights/similarPairs';
 import Button from '../common/Button';
@@ -19,7 +20,7 @@ export default function ColorVisionSection({ colors, onEdit }) {
   const { isNarrow } = usePaneShape();
   const [repairedHexes, setRepairedHexes] = useState(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const hexes = colors.map((color) => color.hex);
+  const hexes = listHexes(colors);
   const closeSheet = () => setIsSheetVisible(false);
 
   function repairColors() {
@@ -64,7 +65,7 @@ export default function ColorVisionSection({ colors, onEdit }) {
           isVisible={isSheetVisible}
           title={t('insights.repair.failedTitle')}
           message={t('insights.repair.failedMessage')}
-          confirmTitle={t('insights.repair.openInEditor')}
+          confirmTitle={t('common.openInEditor')}
           onConfirm={openEditor}
           onClose={closeSheet}
         />

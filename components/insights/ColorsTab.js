@@ -57,7 +57,7 @@ export default function ColorsTab({ palette, colors, selectedIndex, onSelect }) 
           {palette.photoId && (
             <ListRow
               icon="image-outline"
-              title={t('insights.colors.reopenPhoto')}
+              title={t('common.openSourcePhoto')}
               trailingIcon="chevron-forward"
               onPress={() => openScreen(ROUTES.create, { mode: 'photo', paletteId: palette.id })}
             />

@@ -18,7 +18,7 @@ export default function ContrastFixRow({ fix, onApply }) {
   return (
     <View style={styles.row}>
       <Touchable
-        label={t('insights.contrast.copyFix', { hex })}
+        label={t('common.copyHex', { hex })}
         onPress={() => copyText(hex, { swatch: hex })}
         style={[styles.row, styles.fill]}
       >

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listHexes } from '../../libs/color/hex';
 import { countPassingPairs } from '../../libs/insights/contrastRating';
 import Section from '../common/Section';
 import ContrastGrid from './ContrastGrid';
@@ -11,7 +12,7 @@ export default function ContrastSection({ colors, onEdit }) {
   const [sheet, setSheet] = useState({ pair: null, isVisible: false });
   const openSheet = useCallback((pair) => setSheet({ pair, isVisible: true }), []);
   const closeSheet = () => setSheet({ ...sheet, isVisible: false });
-  const { passingCount, pairCount } = countPassingPairs(colors.map((color) => color.hex));
+  const { passingCount, pairCount } = countPassingPairs(listHexes(colors));
 
   function applyFix(fixedIndex, fixedHex) {
     closeSheet();

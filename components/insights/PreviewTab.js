@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { listHexes } from '../../libs/color/hex';
 import { assignPreviewRoles } from '../../libs/insights/previewRoles';
 import Notice from '../common/Notice';
 import AppPreview from './previews/AppPreview';
@@ -10,7 +11,7 @@ import TabPage from './TabPage';
 
 export default function PreviewTab({ colors, shuffleCount, hasFooter }) {
   const { t } = useTranslation();
-  const hexes = colors.map((color) => color.hex);
+  const hexes = listHexes(colors);
   const roles = assignPreviewRoles(hexes, shuffleCount);
   const addedHexes = [roles.background.fill, roles.background.text].filter(
     (hex) => !hexes.includes(hex)

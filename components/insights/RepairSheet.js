@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { DEFICIENCIES, simulateColorVision } from '../../libs/color/colorVision';
+import { listHexes } from '../../libs/color/hex';
 import Button from '../common/Button';
 import ColorStrip from '../common/ColorStrip';
 import Icon from '../common/Icon';
@@ -46,7 +47,7 @@ function Change({ name, before, after }) {
 
 export default function RepairSheet({ isVisible, colors, repairedHexes, onConfirm, onClose }) {
   const { t } = useTranslation();
-  const hexLists = [colors.map((color) => color.hex), repairedHexes];
+  const hexLists = [listHexes(colors), repairedHexes];
   const changes = colors
     .map(({ name, hex }, index) => ({ name, before: hex, after: repairedHexes[index] }))
     .filter(({ before, after }) => before !== after);
@@ -56,7 +57,7 @@ export default function RepairSheet({ isVisible, colors, repairedHexes, onConfir
       isVisible={isVisible}
       title={t('insights.repair.title')}
       subtitle={t('insights.repair.summary', { count: changes.length })}
-      footer={<Button title={t('insights.repair.openInEditor')} onPress={onConfirm} />}
+      footer={<Button title={t('common.openInEditor')} onPress={onConfirm} />}
       onClose={onClose}
     >
       <Comparison

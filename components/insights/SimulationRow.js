@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { simulateColorVision } from '../../libs/color/colorVision';
+import { listHexes } from '../../libs/color/hex';
 import { findSimilarPairs } from '../../libs/insights/similarPairs';
 import Badge from '../common/Badge';
 import ColorDot from '../common/ColorDot';
@@ -30,7 +31,7 @@ function SimilarPair({ first, second }) {
 export default function SimulationRow({ colors, simulation }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const hexes = colors.map((color) => color.hex);
+  const hexes = listHexes(colors);
   const pairs = findSimilarPairs(hexes, simulation);
   const isCollapsed = !isExpanded && pairs.length > COLLAPSED_PAIR_COUNT + 1;
   const visiblePairs = isCollapsed ? pairs.slice(0, COLLAPSED_PAIR_COUNT) : pairs;

@@ -18,7 +18,7 @@ export default function CountStepper({ count, onIncrease, onDecrease, style }) {
       <Text
         variant="headline"
         aria-label={t('common.colorCount', { count })}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.count}
       >
         {count}

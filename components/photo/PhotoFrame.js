@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useTheme } from '../../hooks/useTheme';
 import { fitRect } from '../../libs/photo/geometry';
-import PreviewFrame from '../create/PreviewFrame';
+import ModeFrame from '../create/ModeFrame';
 import SamplePoint from './SamplePoint';
 
 /** Shows the whole photo, never cropped, with its sample points. */
@@ -17,7 +17,7 @@ export default function PhotoFrame({ photo, samples, onMovePoint, style }) {
 
   return (
     <View onLayout={handleLayout} style={[styles.frame, style]}>
-      <PreviewFrame style={{ backgroundColor: colors.controlBackground }}>
+      <ModeFrame style={{ backgroundColor: colors.controlBackground }}>
         <Image
           accessible
           accessibilityIgnoresInvertColors
@@ -25,7 +25,7 @@ export default function PhotoFrame({ photo, samples, onMovePoint, style }) {
           source={{ uri: photo.previewUri }}
           style={[styles.photo, { left, top, width, height }]}
         />
-      </PreviewFrame>
+      </ModeFrame>
       {samples.map((sample, index) => (
         <SamplePoint
           key={index}

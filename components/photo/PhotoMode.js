@@ -8,7 +8,7 @@ import { usePagePadding } from '../../hooks/usePagePadding';
 import { usePhotoDraft } from '../../hooks/usePhotoDraft';
 import { usePhotoLibrary } from '../../hooks/usePhotoLibrary';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
-import SavePaletteSheet from '../create/SavePaletteSheet';
+import SavePaletteSheet from '../editor/SavePaletteSheet';
 import LibraryDeniedSheet from './LibraryDeniedSheet';
 import PhotoEditor from './PhotoEditor';
 import PhotoLoading from './PhotoLoading';
@@ -22,7 +22,7 @@ export default function PhotoMode({ request }) {
   const { draft, errorCode, reopenedPalette, isLoading, loadPhoto, updateSamples, saveDraft } =
     usePhotoDraft(request);
   const library = usePhotoLibrary(loadPhoto);
-  const [isSaving, setIsSaving] = useState(false);
+  const [isSaveSheetVisible, setIsSaveSheetVisible] = useState(false);
   useDraftGuard(draft?.hasChanges ?? false);
 
   const sourceActions = {
@@ -37,17 +37,17 @@ export default function PhotoMode({ request }) {
         <PhotoEditor
           draft={draft}
           onUpdateSamples={updateSamples}
-          onSave={() => setIsSaving(true)}
+          onSave={() => setIsSaveSheetVisible(true)}
           {...sourceActions}
         />
       )}
       <LibraryDeniedSheet library={library} />
       <SavePaletteSheet
-        isVisible={isSaving}
+        isVisible={isSaveSheetVisible}
         initialName={reopenedPalette?.name}
         colors={draft?.samples ?? []}
         onSave={saveDraft}
-        onClose={() => setIsSaving(false)}
+        onClose={() => setIsSaveSheetVisible(false)}
       />
     </View>
   );

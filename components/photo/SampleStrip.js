@@ -21,7 +21,7 @@ export default function SampleStrip({ hexes }) {
 
   const renderSwatch = (hex) => (
     <Touchable
-      label={t('photo.copyColor', { hex })}
+      label={t('common.copyHex', { hex })}
       onPress={() => copyText(hex, { swatch: hex })}
       style={styles.swatch}
     >

@@ -25,7 +25,11 @@ export default function Viewfinder({ isReady, children }) {
         {children}
         <SafeZoneGuide width={width} height={height} />
         {!isReady && (
-          <ActivityIndicator aria-label={t('photo.camera.starting')} color={DARK_COLORS.text} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel={t('photo.camera.starting')}
+            color={DARK_COLORS.text}
+          />
         )}
       </View>
     </View>

@@ -27,7 +27,7 @@ function useSheetPane(isLandscape) {
  * A ColorPicker for `hex` over an undimmed screen. `onInsetChange(inset)` reports how much of the
  * pane's height the open sheet hides, from the bottom.
  */
-export default function ColorPickerSheet({ isVisible, hex, onChange, onInsetChange, onClose }) {
+export default function ColorPickerSheet({ hex, onChange, onInsetChange, onClose, ...sheetProps }) {
   const { t } = useTranslation();
   const { isShort, isLandscape } = usePaneShape();
   const sheetPane = useSheetPane(isLandscape);
@@ -46,7 +46,7 @@ export default function ColorPickerSheet({ isVisible, hex, onChange, onInsetChan
   return (
     <PaneContext value={sheetPane}>
       <Sheet
-        isVisible={isVisible}
+        {...sheetProps}
         label={t('editor.picker.label')}
         hasBackdrop={false}
         footer={!isShort && <Button title={t('common.done')} onPress={onClose} />}

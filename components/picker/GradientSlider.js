@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -11,7 +12,6 @@ const THUMB_SIZE = 32;
 const THUMB_MARGIN = (SIZES.touchTarget - THUMB_SIZE) / 2;
 // A drag across the track stays with the sheet's scroll view.
 const ACTIVATION_OFFSETS = [-2, 2];
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Sets `value` in the range of `channel`. A vertical slider has its maximum at the top. */
 export default function GradientSlider({
@@ -23,6 +23,7 @@ export default function GradientSlider({
   isVertical = false,
   onChange
 }) {
+  const { t } = useTranslation();
   const { maximum } = channel;
   const travelLength = useSharedValue(1);
   // While it is not null, the thumb follows the finger without waiting for a render.
@@ -66,7 +67,10 @@ export default function GradientSlider({
         accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={channel.formatValue(value)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[
+          { name: 'increment', label: t('editor.picker.increment') },
+          { name: 'decrement', label: t('editor.picker.decrement') }
+        ]}
         onAccessibilityAction={handleAccessibilityAction}
         onLayout={handleLayout}
         style={isVertical ? styles.vertical : styles.horizontal}

@@ -1,18 +1,17 @@
 import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { RADIUS } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import RoundedFrame from '../common/RoundedFrame';
 
 const LEFT_TO_RIGHT = { x1: 0, y1: 0, x2: 1, y2: 0 };
 const BOTTOM_TO_TOP = { x1: 0, y1: 1, x2: 0, y2: 0 };
 
 /** A capsule filled with the evenly spaced hex colors in `stops`. */
 export default function GradientTrack({ stops, isVertical }) {
-  const { colors } = useTheme();
   const gradientId = useId();
   return (
-    <View style={styles.track}>
+    <RoundedFrame radius={RADIUS.capsule} style={styles.track}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} {...(isVertical ? BOTTOM_TO_TOP : LEFT_TO_RIGHT)}>
@@ -23,12 +22,10 @@ export default function GradientTrack({ stops, isVertical }) {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
-      <View style={[styles.hairline, { borderColor: colors.border }]} />
-    </View>
+    </RoundedFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.capsule, pointerEvents: 'none' },
-  hairline: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: RADIUS.capsule }
+  track: { flex: 1, pointerEvents: 'none' }
 });

@@ -38,8 +38,8 @@ export default function WheelPanel({ coordinates, hex, onChange }) {
           saturation: SATURATION.formatValue(s)
         })}
         accessibilityActions={[
-          { name: 'increment' },
-          { name: 'decrement' },
+          { name: 'increment', label: t('editor.picker.increment') },
+          { name: 'decrement', label: t('editor.picker.decrement') },
           { name: 'saturate', label: t('editor.picker.saturate') },
           { name: 'desaturate', label: t('editor.picker.desaturate') }
         ]}

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 const INSETS = {
   portraitPhone: { top: 47, right: 0, bottom: 34, left: 0 },
@@ -14,12 +14,14 @@ function getDeviceInsets({ width, height }) {
   return width > height ? INSETS.landscapePhone : INSETS.portraitPhone;
 }
 
-/** Supplies the safe-area insets of the device that has the window's size. */
+/** Supplies the window's frame, and the safe-area insets of a device of that size. */
 export default function PreviewSafeArea({ children }) {
-  const insets = getDeviceInsets(useWindowDimensions());
+  const { width, height } = useWindowDimensions();
   return (
-    <SafeAreaProvider>
-      <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
-    </SafeAreaProvider>
+    <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+      <SafeAreaInsetsContext value={getDeviceInsets({ width, height })}>
+        {children}
+      </SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
   );
 }

@@ -62,7 +62,7 @@ test('canvas', async ({ page }) => {
     await updateSettings(page, { defaultLayout: layout });
     await saveScreenshot(page, `canvas-${layout}`);
   }
-  await pressButton(page, /#1E3A5F/);
+  await pressButton(page, /#3F7C85/);
   await saveScreenshot(page, 'canvas-copied');
 });
 
@@ -97,7 +97,8 @@ test('library', async ({ page }) => {
 });
 
 test('startup failure', async ({ page }) => {
-  await page.addInitScript(() => localStorage.setItem('settings.defaultLayout', 'invalid JSON'));
+  // Without Worker, expo-sqlite cannot open a database.
+  await page.addInitScript(() => delete window.Worker);
   await page.goto('/preview.html');
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await saveScreenshot(page, 'startup-failure');

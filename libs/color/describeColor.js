@@ -1,21 +1,26 @@
 import { getHueFamily } from './hueFamily';
 import { convertHexToOklch } from './oklch';
 
-function describeLightness(lightness) {
+function classifyLightness(lightness) {
   if (lightness < 0.45) return 'dark';
   return lightness > 0.8 ? 'light' : null;
 }
 
-function describeChroma(chroma) {
+function classifyChroma(chroma) {
   if (chroma < 0.085) return 'muted';
   return chroma > 0.17 ? 'vivid' : null;
 }
 
-/** Returns a description in plain words, such as "dark muted blue". */
-export function describeColor(hex) {
-  const oklch = convertHexToOklch(hex);
+function listWordKeys(oklch) {
   const family = getHueFamily(oklch);
-  if (family === 'black' || family === 'white') return family;
-  const chromaWord = family === 'gray' ? null : describeChroma(oklch.c);
-  return [describeLightness(oklch.l), chromaWord, family].filter(Boolean).join(' ');
+  if (family === 'black' || family === 'white') return [family];
+  const chromaKey = family === 'gray' ? null : classifyChroma(oklch.c);
+  return [classifyLightness(oklch.l), chromaKey, family].filter(Boolean);
+}
+
+/** Returns a description in plain words, such as "dark muted blue". */
+export function describeColor(hex, translate) {
+  return listWordKeys(convertHexToOklch(hex))
+    .map((key) => translate(`common.colorWords.${key}`).toLowerCase())
+    .join(' ');
 }

@@ -28,3 +28,7 @@ export function formatRgbReadout(hex) {
   const { r, g, b } = convertHexToRgb(hex);
   return `${r} ${g} ${b}`;
 }
+
+export function listHexes(colors) {
+  return colors.map((color) => color.hex);
+}

@@ -39,3 +39,7 @@ export function getDeltaE(first, second) {
   const deltaB = first.b - second.b;
   return Math.sqrt(deltaL * deltaL + deltaA * deltaA + deltaB * deltaB) * 100;
 }
+
+export function getHexDeltaE(firstHex, secondHex) {
+  return getDeltaE(convertHexToOklab(firstHex), convertHexToOklab(secondHex));
+}

@@ -2,11 +2,6 @@
 export const ASE_SIGNATURE = 'ASEF';
 export const ASE_VERSION = { major: 1, minor: 0 };
 
-/** The signature, the version (two uint16) and the block count (uint32). */
-export const ASE_HEADER_BYTE_LENGTH = 12;
-/** The block type (uint16) and the byte length of the block's body (uint32). */
-export const ASE_BLOCK_HEADER_BYTE_LENGTH = 6;
-
 export const ASE_BLOCK_TYPES = { groupStart: 0xc001, groupEnd: 0xc002, color: 0x0001 };
 export const ASE_COLOR_MODELS = { rgb: 'RGB ', cmyk: 'CMYK', lab: 'LAB ', gray: 'Gray' };
 export const ASE_COLOR_TYPES = { global: 0, spot: 1, normal: 2 };

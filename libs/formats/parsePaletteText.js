@@ -1,3 +1,4 @@
+import { listHexes } from '../color/hex';
 import { assertByteLength, ImportError } from './parsers/importError';
 import { isCode, parseCode } from './parsers/parseCode';
 import { parseExportedCss } from './parsers/parseExportedCss';
@@ -28,7 +29,7 @@ function parseFreeText(text) {
   const parseGroup = isCode(content) ? parseCode : parsePlainText;
   const group = parseGroup(content.replace(ADDRESS, ''), PALETTE_NAME_COMMENT.exec(text)?.[1]);
 
-  const linkedHexes = new Set(linkGroups.flatMap(({ colors }) => colors.map(({ hex }) => hex)));
+  const linkedHexes = new Set(linkGroups.flatMap(({ colors }) => listHexes(colors)));
   const hasNewColor = group.colors.some(({ hex }) => !linkedHexes.has(hex));
   return hasNewColor ? [...linkGroups, group] : linkGroups;
 }

@@ -1,5 +1,6 @@
 import JSZip from 'jszip';
 import tinycolor from 'tinycolor2';
+import { listHexes } from '../color/hex';
 import { convertHexToOklch, convertOklchToHex } from '../color/oklch';
 
 // Procreate shows a palette as three rows of ten swatches.
@@ -27,7 +28,7 @@ function createRow(hexes) {
  * `hasTintsAndShades` puts a tint and a shade of each color in the two rows beneath it.
  */
 export function encodeProcreate(palette, { hasTintsAndShades = false } = {}) {
-  const hexes = palette.colors.map((color) => color.hex);
+  const hexes = listHexes(palette.colors);
   const tints = hasTintsAndShades ? hexes.map((hex) => mixColor(hex, TINT)) : [];
   const shades = hasTintsAndShades ? hexes.map((hex) => mixColor(hex, SHADE)) : [];
   const swatches = [hexes, tints, shades].flatMap(createRow);

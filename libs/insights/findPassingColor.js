@@ -1,5 +1,5 @@
 import { getContrastRatio } from '../color/contrast';
-import { convertHexToOklab, getDeltaE } from '../color/oklab';
+import { getHexDeltaE } from '../color/oklab';
 import { convertHexToOklch, convertOklchToHex } from '../color/oklch';
 
 const BISECTION_STEP_COUNT = 14;
@@ -29,8 +29,7 @@ export function findPassingColor(hex, fixedHex, minRatio) {
   const isPassing = (candidate) => getContrastRatio(candidate, fixedHex) >= minRatio;
   if (isPassing(hex)) return hex;
 
-  const getDistance = (candidate) =>
-    getDeltaE(convertHexToOklab(candidate), convertHexToOklab(hex));
+  const getDistance = (candidate) => getHexDeltaE(candidate, hex);
   const candidates = LIGHTNESS_LIMITS.filter((limit) => isPassing(limit.hex))
     .map((limit) => findFirstPassingHex(convertHexToOklch(hex), limit, isPassing))
     .sort((first, second) => getDistance(first) - getDistance(second));

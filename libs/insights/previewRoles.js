@@ -1,5 +1,5 @@
 import { getContrastRatio } from '../color/contrast';
-import { convertHexToOklab, getDeltaE } from '../color/oklab';
+import { getHexDeltaE } from '../color/oklab';
 import { convertHexToOklch, convertOklchToHex } from '../color/oklch';
 import { createShadeRamp } from '../color/shadeRamp';
 import { MIN_RATIOS } from './contrastRating';
@@ -28,7 +28,7 @@ function rotateItems(items, offset) {
 }
 
 function isDistinct(firstHex, secondHex) {
-  return getDeltaE(convertHexToOklab(firstHex), convertHexToOklab(secondHex)) >= MIN_ACCENT_DELTA_E;
+  return getHexDeltaE(firstHex, secondHex) >= MIN_ACCENT_DELTA_E;
 }
 
 function getBestRatio(hexes, fill) {

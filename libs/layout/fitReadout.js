@@ -6,7 +6,7 @@ const HEX_WIDTH = '#RRGGBB'.length * CHARACTER_WIDTH * TYPOGRAPHY.hex.fontSize;
 const RGB_WIDTH = '255 255 255'.length * CHARACTER_WIDTH * TYPOGRAPHY.rgb.fontSize;
 
 export const INLINE_READOUT_GAP = SPACING.md;
-export const STACKED_READOUT_HEIGHT = TYPOGRAPHY.hex.lineHeight + TYPOGRAPHY.rgb.lineHeight;
+const STACKED_READOUT_HEIGHT = TYPOGRAPHY.hex.lineHeight + TYPOGRAPHY.rgb.lineHeight;
 
 /**
  * Returns `{ isStacked, scale }` for the largest hex and RGB readout that fits `width` by `height`:

@@ -1,5 +1,5 @@
 import { MAX_COLOR_COUNT, MIN_COLOR_COUNT } from '../../constants/palette';
-import { isHex } from '../color/hex';
+import { isHex, listHexes } from '../color/hex';
 import { computeMood } from './mood';
 import { getNameError, normalizeName, truncateName } from './names';
 
@@ -51,7 +51,7 @@ export function createUserPalette(draft, createId) {
     name: normalizeName(draft.name),
     colors,
     kind: isCurated ? 'manual' : draft.kind,
-    mood: computeMood(colors.map((color) => color.hex)),
+    mood: computeMood(listHexes(colors)),
     harmony: draft.harmony,
     baseColor: draft.baseColor,
     photoId: draft.photoId,

@@ -1,6 +1,7 @@
 // A sample is `{ hex, name, point, isPinned }`. It is pinned once the user has dragged or saved it.
 // A `photo` argument is `{ pixels, windowAverages }`.
-import { convertHexToOklab, getDeltaE } from '../color/oklab';
+import { listHexes } from '../color/hex';
+import { getHexDeltaE } from '../color/oklab';
 import { findMostDistinctColor } from './distinctColors';
 import { extractColors } from './extractColors';
 import { placePoints } from './placePoints';
@@ -53,12 +54,12 @@ export function removeSample(photo, samples) {
  * placed. A color keeps its saved point unless another window matches it much better.
  */
 export function restoreSamples({ windowAverages }, { colors, samplePoints }) {
-  const hexes = colors.map((color) => color.hex);
+  const hexes = listHexes(colors);
   const bestPoints = placePoints(windowAverages, hexes, samplePoints);
 
   function getMismatch(hex, point) {
     const windowHex = readColor(windowAverages, point);
-    return windowHex ? getDeltaE(convertHexToOklab(hex), convertHexToOklab(windowHex)) : Infinity;
+    return windowHex ? getHexDeltaE(hex, windowHex) : Infinity;
   }
 
   return colors.map(({ hex, name }, index) => {

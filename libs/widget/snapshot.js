@@ -1,16 +1,13 @@
-import { LAYOUTS, MAX_COLOR_COUNT, MIN_COLOR_COUNT } from '../../constants/palette';
+import { COLOR_COUNTS, LAYOUTS } from '../../constants/palette';
 import { MAX_SOURCE_PALETTE_COUNT, SNAPSHOT_VERSION, WIDGET_SIZES } from '../../constants/widget';
 import { getLabelColor } from '../color/contrast';
+import { listHexes } from '../color/hex';
 import { hashText } from '../hashText';
 import { PACKS } from '../palette/catalog';
 import { listScopePalettes } from '../palette/scopes';
 import { computeWidgetShapes } from './widgetShapes';
 
 const USER_SOURCE_IDS = ['liked', 'mine'];
-const COLOR_COUNTS = Array.from(
-  { length: MAX_COLOR_COUNT - MIN_COLOR_COUNT + 1 },
-  (_, index) => MIN_COLOR_COUNT + index
-);
 
 function mapToObject(keys, getValue) {
   return Object.fromEntries(keys.map((key) => [key, getValue(key)]));
@@ -31,7 +28,7 @@ function createSource({ id, name, palettes }, rankSeed) {
     id: palette.id,
     rank: hashText(palette.id, rankSeed),
     name: palette.name,
-    colors: palette.colors.map(({ hex }) => hex),
+    colors: listHexes(palette.colors),
     labelColors: palette.colors.map(({ hex }) => getLabelColor(hex))
   }));
   return { id, name, palettes: rankedPalettes.sort((first, second) => first.rank - second.rank) };

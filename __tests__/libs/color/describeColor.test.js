@@ -1,3 +1,4 @@
+import { i18n } from '../../../i18n';
 import { describeColor } from '../../../libs/color/describeColor';
 import { getHueFamily, HUE_FAMILY_SWATCHES } from '../../../libs/color/hueFamily';
 import { convertHexToOklch } from '../../../libs/color/oklch';
@@ -15,7 +16,7 @@ test.each([
   ['#000000', 'black'],
   ['#FFFFFF', 'white']
 ])('describes %s as "%s"', (hex, expected) => {
-  expect(describeColor(hex)).toBe(expected);
+  expect(describeColor(hex, i18n.t)).toBe(expected);
 });
 
 test.each(Object.entries(HUE_FAMILY_SWATCHES))(

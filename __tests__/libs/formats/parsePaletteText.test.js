@@ -103,6 +103,7 @@ describe('names', () => {
     ['after the color', '#1E3A5F Navy\n#3F7C85 Teal'],
     ['in a numbered list', '1. Navy - #1E3A5F\n2. Teal (#3F7C85)'],
     ['in Markdown', '- **Navy**: `#1E3A5F`\n| Teal | #3F7C85 |'],
+    ['joined by "and"', 'Navy #1E3A5F and Teal #3F7C85'],
     ['on one line', 'Navy #1E3A5F, Teal #3F7C85'],
     ['in spreadsheet cells', 'Navy\t1E3A5F\t30\t58\t95\nTeal\t3F7C85\t63\t124\t133'],
     ['in the Name column', 'Use,Hex,Name\n"Logo, text",#1E3A5F,Navy\nLinks,#3F7C85,"Teal"'],

@@ -1,18 +1,4 @@
-const listeners = new Set();
-let pendingUrl = new URLSearchParams(window.location.search).get('link');
+import { createFakeLinks } from './createFakeLinks';
 
 /** `?link=<encoded link>` simulates a cold start, and `emitUrl` a warm start. */
-export const links = {
-  async getInitialUrl() {
-    const url = pendingUrl;
-    pendingUrl = null;
-    return url;
-  },
-  subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
-  emitUrl(url) {
-    listeners.forEach((listener) => listener(url));
-  }
-};
+export const links = createFakeLinks(new URLSearchParams(window.location.search).get('link'));

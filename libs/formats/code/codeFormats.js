@@ -1,11 +1,12 @@
 import { FILE_TYPES } from '../../../constants/export';
+import { listHexes } from '../../color/hex';
 import { createLink } from '../../links';
 import { encodeCss, encodeTailwindTheme } from './css';
 import { encodeDesignTokens } from './designTokens';
 import { encodeSvg } from './svg';
 
 function encodeHexList({ colors }) {
-  return colors.map((color) => color.hex).join('\n');
+  return listHexes(colors).join('\n');
 }
 
 function encodeLink({ name, colors }) {

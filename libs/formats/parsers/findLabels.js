@@ -1,6 +1,7 @@
 // Digits, the alphabets from Latin to Greek Extended, and the East Asian scripts.
 const WORD_CHARACTER = /[a-z\d\u00C0-\u1FFF\u3040-\uD7AF]/i;
 const CELL_SEPARATOR = /[\t,;|]/;
+const ITEM_SEPARATOR = /[\t,;|](?: and )?|^ and /;
 const CELL = /(?:"([^"]*)"|([^\t,;|]*))(?:[\t,;|]|$)/g;
 const NAME_HEADER = /^ *(?:colou?r )?name *$/i;
 const LIST_NUMBER = /^\s*\d+[.)]\s/;
@@ -56,16 +57,16 @@ function findLabel(textBefore, textAfter) {
 
 /**
  * Returns the name written next to each of `tokens`, as in "Navy: #1E3A5F". Several colors on one
- * line have names only when each is in a cell of its own, as in "Navy #1E3A5F, Teal #3F7C85".
+ * line have names only when each is a list item of its own, as in "Navy #1E3A5F, Teal #3F7C85".
  */
 export function findLabels(line, tokens, nameColumnIndex) {
   if (tokens.length === 0) return [];
   if (tokens.length === 1 && nameColumnIndex >= 0) return [splitCells(line)[nameColumnIndex]];
   const gaps = getGaps(line, tokens);
   if (tokens.length === 1) return [findLabel(gaps[0], gaps[1])];
-  if (!gaps.slice(1, -1).every((gap) => CELL_SEPARATOR.test(gap))) return [];
+  if (!gaps.slice(1, -1).every((gap) => ITEM_SEPARATOR.test(gap))) return [];
 
-  const cellLists = gaps.map((gap) => gap.split(CELL_SEPARATOR));
+  const cellLists = gaps.map((gap) => gap.split(ITEM_SEPARATOR));
   const labels = tokens.map((_, index) =>
     findLabel(cellLists[index].at(-1), cellLists[index + 1][0])
   );

@@ -1,6 +1,6 @@
 // Lists, spreadsheet rows and prose.
 import { MAX_IMPORT_COLOR_COUNT } from '../../../constants/import';
-import { convertHexToOklab, getDeltaE } from '../../color/oklab';
+import { getHexDeltaE } from '../../color/oklab';
 import { createGroupBuilder } from './createGroupBuilder';
 import { findColorTokens, isAmbiguous, isHexWord } from './findColorTokens';
 import { findLabels, findNameColumn, getGaps, hasWord } from './findLabels';
@@ -22,7 +22,7 @@ function isRestatement(token, previousToken) {
     ({ isFunction, notation }) => !isFunction || notation.startsWith('rgb')
   );
   if (isExact) return token.hex === previousToken.hex;
-  const deltaE = getDeltaE(convertHexToOklab(token.hex), convertHexToOklab(previousToken.hex));
+  const deltaE = getHexDeltaE(token.hex, previousToken.hex);
   return deltaE < MAX_RESTATEMENT_DELTA_E;
 }
 

@@ -1,11 +1,13 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RADIUS } from '../../constants/theme';
 import { usePaneShape } from '../../hooks/usePaneShape';
+import { useSingleSave } from '../../hooks/useSingleSave';
 import { useUntitledName } from '../../hooks/useUntitledName';
+import { listHexes } from '../../libs/color/hex';
 import ColorStrip from '../common/ColorStrip';
 import Notice from '../common/Notice';
-import NameForm from '../editor/NameForm';
+import NameForm from './NameForm';
 
 /** The content of SavePaletteSheet. It calls `onSave(name)` again only after that has rejected. */
 export default function SavePaletteForm({ initialName, colors, onSave, onSaved }) {
@@ -13,22 +15,9 @@ export default function SavePaletteForm({ initialName, colors, onSave, onSaved }
   const { isShort } = usePaneShape();
   const untitledName = useUntitledName();
   // The caller may reset its draft after saving, while the sheet is still closing.
-  const [hexes] = useState(() => colors.map((color) => color.hex));
-  const [status, setStatus] = useState('idle');
-  // A second tap can arrive before `status` renders.
-  const isSubmittedRef = useRef(false);
-
-  async function savePalette(name) {
-    if (isSubmittedRef.current) return;
-    isSubmittedRef.current = true;
-    setStatus('saving');
-    try {
-      onSaved(await onSave(name));
-    } catch {
-      isSubmittedRef.current = false;
-      setStatus('failed');
-    }
-  }
+  const [hexes] = useState(() => listHexes(colors));
+  const { status, runSave } = useSingleSave();
+  const savePalette = (name) => runSave(async () => onSaved(await onSave(name)));
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import Chip from '../common/Chip';
+import Chip from './Chip';
 
 /** A single choice among `values`, as chips that wrap. */
 export default function ChipGroup({ values, value, getTitle, onChange }) {

@@ -6,6 +6,7 @@ import SavePaletteForm from './SavePaletteForm';
 /**
  * Asks for a name, and opens the stored palette that `onSave(name)` resolves to. Without an
  * `initialName` it suggests the next free "Untitled N". `colors` is `[{ hex }]`.
+ * `onSaved(palette)` replaces the opening of the palette.
  */
 export default function SavePaletteSheet({
   isVisible,
@@ -13,6 +14,7 @@ export default function SavePaletteSheet({
   initialName,
   colors,
   onSave,
+  onSaved,
   onClose
 }) {
   const { t } = useTranslation();
@@ -20,7 +22,8 @@ export default function SavePaletteSheet({
 
   function handleSaved(palette) {
     onClose();
-    openPalette(palette.id);
+    if (onSaved) onSaved(palette);
+    else openPalette(palette.id);
   }
 
   return (
