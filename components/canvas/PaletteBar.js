@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { ROUTES } from '../../constants/routes';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import BarTitle from '../common/BarTitle';
 import FloatingBar from '../common/FloatingBar';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
-import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import ExportSheet from '../export/ExportSheet';
 import LikeButton from './LikeButton';
@@ -25,9 +25,7 @@ export default function PaletteBar({ palette }) {
         onPress={() => openScreen(ROUTES.insights, { paletteId: palette.id })}
         style={styles.nameButton}
       >
-        <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
-          {palette.name}
-        </Text>
+        <BarTitle>{palette.name}</BarTitle>
         <Icon name="chevron-down" size={15} color="textSecondary" />
       </Touchable>
       <LikeButton palette={palette} />
@@ -58,6 +56,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     minHeight: SIZES.touchTarget,
     paddingLeft: 14
-  },
-  name: { flexShrink: 1 }
+  }
 });

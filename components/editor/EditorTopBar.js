@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
-import { usePaneShape } from '../../hooks/usePaneShape';
+import BarTitle from '../common/BarTitle';
 import Button from '../common/Button';
 import FloatingBar from '../common/FloatingBar';
 import Icon from '../common/Icon';
-import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
 export default function EditorTopBar({ name, onCancel, onRename, onSave }) {
   const { t } = useTranslation();
-  const { isNarrow } = usePaneShape();
   return (
     <FloatingBar edge="top" style={styles.bar}>
       <Button isCompact variant="plain" title={t('common.cancel')} onPress={onCancel} />
@@ -19,14 +17,7 @@ export default function EditorTopBar({ name, onCancel, onRename, onSave }) {
         onPress={onRename}
         style={styles.nameButton}
       >
-        <Text
-          variant={isNarrow ? 'smallHeadline' : 'headline'}
-          numberOfLines={isNarrow ? 2 : 1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.name}
-        >
-          {name}
-        </Text>
+        <BarTitle style={styles.name}>{name}</BarTitle>
         <Icon name="create-outline" size={16} color="textSecondary" />
       </Touchable>
       <Button isCompact title={t('common.save')} onPress={onSave} />
@@ -45,5 +36,5 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingRight: SPACING.sm
   },
-  name: { flexShrink: 1, textAlign: 'center' }
+  name: { textAlign: 'center' }
 });

@@ -7,13 +7,13 @@ import { useBrowseStore, useSettingsStore } from '../../hooks/useStores';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import LayoutPicker from '../canvas/LayoutPicker';
 import Card from '../common/Card';
+import ColumnPage from '../common/ColumnPage';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import Text from '../common/Text';
 import ColorSelector from './ColorSelector';
 import ColorValuesCard from './ColorValuesCard';
 import ShadeRamp from './ShadeRamp';
-import TabPage from './TabPage';
 
 export default function ColorsTab({ palette, colors, selectedIndex, onSelect }) {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export default function ColorsTab({ palette, colors, selectedIndex, onSelect }) 
   }
 
   return (
-    <TabPage>
+    <ColumnPage>
       <View style={styles.values}>
         <ColorSelector colors={colors} selectedIndex={selectedIndex} onSelect={onSelect} />
         <ColorValuesCard color={color} />
@@ -71,7 +71,7 @@ export default function ColorsTab({ palette, colors, selectedIndex, onSelect }) 
           />
         </Section>
       </View>
-    </TabPage>
+    </ColumnPage>
   );
 }
 

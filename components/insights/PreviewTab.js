@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { listHexes } from '../../libs/color/hex';
 import { assignPreviewRoles } from '../../libs/insights/previewRoles';
+import ColumnPage from '../common/ColumnPage';
 import Notice from '../common/Notice';
 import AppPreview from './previews/AppPreview';
 import ChartPreview from './previews/ChartPreview';
 import PosterPreview from './previews/PosterPreview';
-import TabPage from './TabPage';
 
 export default function PreviewTab({ colors, shuffleCount, hasFooter }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export default function PreviewTab({ colors, shuffleCount, hasFooter }) {
   );
 
   return (
-    <TabPage hasFooter={hasFooter}>
+    <ColumnPage hasFooter={hasFooter}>
       <View style={styles.row}>
         <PosterPreview roles={roles} style={styles.half} />
         <AppPreview roles={roles} style={styles.half} />
@@ -35,7 +35,7 @@ export default function PreviewTab({ colors, shuffleCount, hasFooter }) {
           />
         )}
       </View>
-    </TabPage>
+    </ColumnPage>
   );
 }
 

@@ -45,8 +45,8 @@ export default function PhotoPrompt({ errorCode, onOpenLibrary, onOpenCamera }) 
 const styles = StyleSheet.create({
   prompt: { flex: 1, gap: SPACING.md },
   landscapePrompt: { flexDirection: 'row' },
-  card: { flex: 1, padding: 0 },
-  content: { flexGrow: 1, padding: SPACING.sm },
+  card: { flex: 1.8, padding: 0 },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   buttons: { gap: SPACING.sm },
   landscapeButtons: { flex: 1, justifyContent: 'center' }
 });

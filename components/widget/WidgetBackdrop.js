@@ -1,19 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { WIDGET_SIZES } from '../../constants/widget';
-import { usePagePadding } from '../../hooks/usePagePadding';
+import { usePageColumns } from '../../hooks/usePageColumns';
 import { useTheme } from '../../hooks/useTheme';
 import { usePane } from '../../hooks/useWindowLayout';
 
 const PADDING = 10;
+const MAX_HEIGHT_FRACTION = 0.55;
 
-/** Centers a widget of `size` on a panel, and scales it down when the page is narrower. */
+/** Centers a widget of `size` on a panel, and scales it down to fit the page. */
 export default function WidgetBackdrop({ size, children }) {
   const { colors } = useTheme();
   const pane = usePane();
-  const { paddingLeft, paddingRight } = usePagePadding();
+  const { columnWidth } = usePageColumns();
   const { width, height } = WIDGET_SIZES[size];
-  const scale = Math.min(1, (pane.width - paddingLeft - paddingRight - 2 * PADDING) / width);
+  const scale = Math.min(
+    1,
+    (columnWidth - 2 * PADDING) / width,
+    (pane.height * MAX_HEIGHT_FRACTION) / height
+  );
   const panelStyle = {
     height: height * scale + 2 * PADDING,
     backgroundColor: colors.controlBackground

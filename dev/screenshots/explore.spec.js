@@ -2,6 +2,7 @@ import { test } from '@playwright/test';
 import { createDraft, LONGEST_NAME, TEN_HEXES } from '../../__tests__/support/drafts';
 import { LAYOUTS } from '../../constants/palette';
 import {
+  loadPreview,
   openApp,
   openLink,
   pressButton,
@@ -96,10 +97,26 @@ test('library', async ({ page }) => {
   await saveScreenshot(page, 'library-last-starter-pack');
 });
 
+test('links', async ({ page }) => {
+  await openApp(page);
+  await openLink(page, 'fandeck://palette/unknown-id');
+  await saveScreenshot(page, 'link-unknown-palette');
+  await openLink(page, 'fandeck://import?name=Harbor&colors=1E3A5F-F3E3C3');
+  await page.getByRole('heading', { name: 'Import' }).waitFor();
+  await openLink(page, 'fandeck://random');
+  await saveScreenshot(page, 'link-discard-draft');
+});
+
+test('crash', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => window.fandeck.browseStore.setState({ query: null }));
+  await saveScreenshot(page, 'crash');
+});
+
 test('startup failure', async ({ page }) => {
   // Without Worker, expo-sqlite cannot open a database.
   await page.addInitScript(() => delete window.Worker);
-  await page.goto('/preview.html');
+  await loadPreview(page);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await saveScreenshot(page, 'startup-failure');
 });

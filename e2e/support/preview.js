@@ -22,12 +22,16 @@ export function openLink(page, url) {
   return page.evaluate((value) => window.fandeck.services.links.emitUrl(value), url);
 }
 
-/** Opens the preview on Browse, with the gesture hint dismissed unless `settings` says otherwise. */
-export async function openApp(page, { settings } = {}) {
+export async function loadPreview(page) {
   const { hinge } = test.info().project.use;
   // Disconnects Fast Refresh, so that saving a file does not reload a running test.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
   await page.goto(hinge ? `/preview.html?hinge=${hinge}` : '/preview.html');
+}
+
+/** Opens the preview on Browse, with the gesture hint dismissed unless `settings` says otherwise. */
+export async function openApp(page, { settings } = {}) {
+  await loadPreview(page);
   await page.getByRole('tab', { name: 'Browse' }).waitFor({ timeout: LOAD_TIMEOUT_MS });
   await updateSettings(page, { hasSeenGestureHint: true, ...settings });
 }

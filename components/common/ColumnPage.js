@@ -6,7 +6,7 @@ import { usePagePadding } from '../../hooks/usePagePadding';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 
 /** Scrolls its two children, which are side by side on a wide page and stacked on a narrow one. */
-export default function TabPage({ hasFooter = false, children }) {
+export default function ColumnPage({ hasFooter = false, children }) {
   const pagePadding = usePagePadding();
   const bottomInset = useTabBarInset();
   const { isWide, columnWidth } = usePageColumns();
