@@ -13,6 +13,7 @@ import {
   resizeWindow,
   TABLET_SIZE
 } from '../support/renderApp';
+import { getUserPalettes, openEditor } from '../support/editor';
 
 const HIDDEN_PALETTE = findPack('sanzo-wada').palettes[0];
 const IMPORT_URL = 'fandeck://import?name=Shared&colors=1E3A5F-3F7C85';
@@ -72,7 +73,7 @@ describe.each(Object.entries(STARTS))('from a %s start', (_, startWithUrl) => {
     await resizeWindow(TABLET_SIZE);
     await advanceTimers(1000);
 
-    expect(container.paletteStore.getState().userPalettes).toMatchObject([{ kind: 'photo' }]);
+    expect(getUserPalettes(container)).toMatchObject([{ kind: 'photo' }]);
   });
 
   test.each([
@@ -125,8 +126,7 @@ test('a link closes an open sheet', async () => {
 describe('with unsaved changes in the editor', () => {
   async function emitUrlDuringEdit() {
     const { services } = await renderApp();
-    await pressButton('More actions for Fig and Honey');
-    await pressButton('Edit');
+    await openEditor('Fig and Honey');
     await pressButton(/^Add/);
     await emitUrl(services, 'fandeck://create');
   }

@@ -46,7 +46,7 @@ export default function HarmonyPicker({ harmony, baseColor, onChange }) {
     <View
       role="radiogroup"
       aria-label={t('editor.generate.harmony')}
-      style={[styles.group, isGrid && styles.grid]}
+      style={[styles.group, isGrid ? styles.grid : styles.scrollContent]}
     >
       {HARMONIES.map((option) => (
         <HarmonyTile
@@ -62,7 +62,11 @@ export default function HarmonyPicker({ harmony, baseColor, onChange }) {
   );
   if (isGrid) return group;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.scrollContent}
+    >
       {group}
     </ScrollView>
   );
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
   },
   threeColumnTile: { flexBasis: '30%', flexGrow: 1 },
   twoColumnTile: { flexBasis: '45%', flexGrow: 1 },
-  rowTile: { minWidth: 56, paddingHorizontal: 6 },
+  scrollContent: { flexGrow: 1 },
+  rowTile: { flexGrow: 1, minWidth: 56, paddingHorizontal: 6 },
   title: { fontSize: 12 }
 });

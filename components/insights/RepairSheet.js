@@ -12,14 +12,24 @@ import Text from '../common/Text';
 function Comparison({ titles, hexLists, height }) {
   return (
     <View style={styles.comparison}>
-      {hexLists.map((hexes, index) => (
-        <View key={index} style={styles.side}>
-          <Text variant="section" color="textSecondary">
-            {titles[index]}
+      <View style={styles.sides}>
+        {titles.map((title) => (
+          <Text key={title} variant="section" color="textSecondary" style={styles.side}>
+            {title}
           </Text>
-          <ColorStrip hexes={hexes} height={height} radius={RADIUS.tile} />
-        </View>
-      ))}
+        ))}
+      </View>
+      <View style={styles.sides}>
+        {hexLists.map((hexes, index) => (
+          <ColorStrip
+            key={index}
+            hexes={hexes}
+            height={height}
+            radius={RADIUS.tile}
+            style={styles.side}
+          />
+        ))}
+      </View>
     </View>
   );
 }
@@ -36,11 +46,13 @@ function Change({ name, before, after }) {
       <Text variant="smallLabel" style={styles.name}>
         {name}
       </Text>
-      <Text variant="rgb" color="textSecondary">
-        {before}
-      </Text>
-      <Icon name="arrow-forward" size={12} color="textSecondary" />
-      <Text variant="rgb">{after}</Text>
+      <View style={styles.values}>
+        <Text variant="rgb" color="textSecondary">
+          {before}
+        </Text>
+        <Icon name="arrow-forward" size={12} color="textSecondary" />
+        <Text variant="rgb">{after}</Text>
+      </View>
     </View>
   );
 }
@@ -85,10 +97,12 @@ export default function RepairSheet({ isVisible, colors, repairedHexes, onConfir
 }
 
 const styles = StyleSheet.create({
-  comparison: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
-  side: { flex: 1, gap: SPACING.xs },
+  comparison: { gap: SPACING.xs },
+  sides: { flexDirection: 'row', gap: SPACING.md },
+  side: { flex: 1 },
   changes: { gap: SPACING.sm, marginTop: SPACING.sm },
   change: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  values: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   swatch: { width: 40 },
   name: { flexGrow: 1, flexBasis: 80 }
 });

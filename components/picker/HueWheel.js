@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import WheelPicker from 'react-native-wheel-color-picker';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -31,18 +31,26 @@ export default function HueWheel({ hex, onChange }) {
     setDragStartHex(null);
   }
 
+  // The library does not report a touch that the system cancels.
   return (
-    <WheelPicker
-      color={dragStartHex ?? hex}
-      thumbSize={THUMB_SIZE}
-      swatches={false}
-      sliderHidden
-      noSnap
-      useNativeLayout
-      wheelLoadingIndicator={<ActivityIndicator color={colors.textSecondary} />}
-      onInteractionStart={handleInteractionStart}
-      onColorChange={handleColorChange}
-      onColorChangeComplete={handleColorChangeComplete}
-    />
+    <View onTouchCancel={handleColorChangeComplete} style={styles.wheel}>
+      {' '}
+      <WheelPicker
+        color={dragStartHex ?? hex}
+        thumbSize={THUMB_SIZE}
+        swatches={false}
+        sliderHidden
+        noSnap
+        useNativeLayout
+        wheelLoadingIndicator={<ActivityIndicator color={colors.textSecondary} />}
+        onInteractionStart={handleInteractionStart}
+        onColorChange={handleColorChange}
+        onColorChangeComplete={handleColorChangeComplete}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  wheel: { flex: 1 }
+});
