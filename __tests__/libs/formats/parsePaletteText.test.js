@@ -73,7 +73,7 @@ test.each([
 describe('prose', () => {
   test.each([
     ['hex words', 'The facade of this decade is bad, so add 1E3A5F or 3F7C85.'],
-    ['ticket and invoice numbers', 'For issue #123 and invoice 202401, use #1E3A5F with #3F7C85.'],
+    ['order and invoice numbers', 'For order #123 and invoice 202401, use #1E3A5F with #3F7C85.'],
     ['a date', 'Approved on 20240101: 1E3A5F and 3F7C85'],
     ['an address', 'See https://example.com/a1b2c3#abcdef for #1E3A5F and #3F7C85'],
     ['a second mention', 'Put #1E3A5F on #3F7C85 and keep #1e3a5f for the logo.'],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LAYOUTS } from '../../../constants/palette';
 import { computeShapes } from '../../../libs/layout/computeShapes';
 
