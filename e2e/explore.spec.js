@@ -11,8 +11,10 @@ import {
   updateSettings
 } from './support/preview';
 
+const FIRST_LAUNCH = { settings: { hasSeenGestureHint: false } };
+
 test('finds a palette and copies a hex', async ({ page }) => {
-  await openApp(page);
+  await openApp(page, FIRST_LAUNCH);
   await page.getByRole('searchbox').fill('fig and honey');
   await pressButton(page, /^Fig and Honey, Warm/);
 
@@ -23,7 +25,7 @@ test('finds a palette and copies a hex', async ({ page }) => {
 });
 
 test('a vertical swipe settles on the next palette', async ({ page }) => {
-  await openApp(page);
+  await openApp(page, FIRST_LAUNCH);
   await pressTab(page, 'Palette');
 
   await dragPointer(page, { x: 200, y: 650 }, { x: 200, y: 250 });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { PAGE_MARGIN, SHADOWS, SPACING } from '../../constants/theme';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import FadeIn from '../common/FadeIn';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
 
@@ -14,10 +13,11 @@ const GESTURE_ICONS = {
   edit: 'finger-print'
 };
 
+/** Only its button takes touches, so every gesture that it describes works while it shows. */
 export default function GestureHint({ insets, onDismiss }) {
   const { t } = useTranslation();
   return (
-    <FadeIn style={[styles.container, insets]}>
+    <View style={[styles.container, insets]}>
       <Card style={styles.card}>
         {Object.entries(GESTURE_ICONS).map(([gesture, icon]) => (
           <View key={gesture} style={styles.row}>
@@ -34,7 +34,7 @@ export default function GestureHint({ insets, onDismiss }) {
           onPress={onDismiss}
         />
       </Card>
-    </FadeIn>
+    </View>
   );
 }
 
@@ -47,7 +47,12 @@ const styles = StyleSheet.create({
     paddingRight: PAGE_MARGIN,
     pointerEvents: 'box-none'
   },
-  card: { gap: SPACING.md, maxWidth: '60%', boxShadow: SHADOWS.floating },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  card: {
+    gap: SPACING.md,
+    maxWidth: '60%',
+    boxShadow: SHADOWS.floating,
+    pointerEvents: 'box-none'
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, pointerEvents: 'none' },
   text: { flexShrink: 1 }
 });
