@@ -6,7 +6,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const GAMUT_TOLERANCE = 1e-5;
 const BISECTION_STEP_COUNT = 16;
 
-export function convertOklabToOklch({ l, a, b }) {
+function convertOklabToOklch({ l, a, b }) {
   return { l, c: Math.hypot(a, b), h: wrapAround(Math.atan2(b, a) / RADIANS_PER_DEGREE, 360) };
 }
 
